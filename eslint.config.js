@@ -18,7 +18,14 @@ const FORBIDDEN_IMPORTS = {
 };
 const APP_PATHS = ['App.js', 'index.js', ...Object.keys(FORBIDDEN_IMPORTS)];
 const APP_FILES = APP_PATHS.map((path) => (path.endsWith('.js') ? path : `${path}/**`));
-const NODE_FILES = ['*.config.js', 'dev/*.config.js', 'scripts/**', 'server/**', 'e2e/**'];
+const NODE_FILES = [
+  '*.config.js',
+  'dev/*.config.js',
+  'plugins/**',
+  'scripts/**',
+  'server/**',
+  'e2e/**',
+];
 
 const IMPORT_ZONES = [
   ...Object.entries(FORBIDDEN_IMPORTS).map(([target, from]) => ({ target, from })),
