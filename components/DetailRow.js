@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+
+import { COLORS, SPACING } from '../constants/theme';
+import { AppText } from './AppText';
+
+/**
+ * A label and its value, read together by screen readers.
+ *
+ * @param {object} props
+ * @param {string | number | null} [props.value] `placeholder` is shown when it is null or empty.
+ * @param {boolean} [props.isStacked] Puts the value below the label, for addresses and notes.
+ */
+export function DetailRow({ label, value, placeholder = 'Not given', isStacked = false }) {
+  const isEmpty = (value ?? '') === '';
+
+  return (
+    <View accessible style={isStacked ? styles.stack : styles.row}>
+      <AppText variant="caption" style={!isStacked && styles.label}>
+        {label}
+      </AppText>
+      <AppText
+        variant={isEmpty ? 'caption' : 'value'}
+        color={isEmpty ? COLORS.textSecondary : COLORS.text}
+        style={!isStacked && styles.value}
+      >
+        {isEmpty ? placeholder : value}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.lg },
+  stack: { gap: 2 },
+  label: { maxWidth: '45%' },
+  value: { flex: 1, textAlign: 'right' },
+});
