@@ -1,0 +1,44 @@
+import { queryRow, queryRows, sql } from '../database/sql.js';
+
+const AGENT_COLUMNS = sql`
+  agents.id, agents.name, agents.email, agents.branch_id AS "branchId", agents.role,
+  agents.must_change_password AS "mustChangePassword", agents.created_at AS "createdAt"`;
+
+/** Returns the active Agent with `email`, with `passwordHash`. */
+export function findAgentByEmail(database, email) {
+  return queryRow(
+    database,
+    sql`SELECT ${AGENT_COLUMNS}, password_hash AS "passwordHash" FROM agents
+        WHERE email = ${email} AND deactivated_at IS NULL`,
+  );
+}
+
+export function findSessionAgent(database, tokenHash, now) {
+  return queryRow(
+    database,
+    sql`SELECT ${AGENT_COLUMNS} FROM sessions JOIN agents ON agents.id = sessions.agent_id
+        WHERE token_hash = ${tokenHash} AND expires_at > ${now} AND deactivated_at IS NULL`,
+  );
+}
+
+/**
+ * Returns false if the agent's password is no longer `passwordHash`. The row lock keeps a sign-in
+ * that overlaps a password change from outliving the revocation of the agent's sessions.
+ */
+export async function insertSession(
+  database,
+  { tokenHash, agentId, passwordHash, now, expiresAt },
+) {
+  const rows = await queryRows(
+    database,
+    sql`INSERT INTO sessions (token_hash, agent_id, created_at, expires_at)
+        SELECT ${tokenHash}, id, ${now}, ${expiresAt} FROM agents
+        WHERE id = ${agentId} AND password_hash = ${passwordHash} FOR SHARE
+        RETURNING agent_id`,
+  );
+  return rows.length > 0;
+}
+
+export async function deleteSession(database, tokenHash) {
+  await queryRows(database, sql`DELETE FROM sessions WHERE token_hash = ${tokenHash}`);
+}

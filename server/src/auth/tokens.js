@@ -1,0 +1,11 @@
+import { createHash, randomBytes } from 'node:crypto';
+
+const TOKEN_BYTE_LENGTH = 32;
+
+export function generateToken() {
+  return randomBytes(TOKEN_BYTE_LENGTH).toString('base64url');
+}
+
+export function hashToken(token) {
+  return createHash('sha256').update(token).digest();
+}

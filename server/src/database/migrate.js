@@ -1,0 +1,29 @@
+import { fileURLToPath } from 'node:url';
+import { runMigrations as runWorkerMigrations } from 'graphile-worker';
+import { runner as runSqlMigrations } from 'node-pg-migrate';
+import { createWorkerLogger } from '../logging.js';
+
+export const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
+
+/**
+ * Applies the pending migrations, and those of the job queue. Concurrent calls wait for each other.
+ * @returns {Promise<string[]>} The names of the applied migrations.
+ */
+export async function migrateDatabase({ pool, logger }) {
+  const client = await pool.connect();
+  try {
+    const migrations = await runSqlMigrations({
+      dbClient: client,
+      dir: MIGRATIONS_DIRECTORY,
+      direction: 'up',
+      migrationsTable: 'migrations',
+      singleTransaction: true,
+      advisoryLockMode: 'wait',
+      log: (message) => logger.debug(message),
+    });
+    await runWorkerMigrations({ pgPool: pool, logger: createWorkerLogger(logger) });
+    return migrations.map(({ name }) => name);
+  } finally {
+    client.release();
+  }
+}

@@ -1,0 +1,100 @@
+import { matchScope } from '../auth/scope.js';
+import { buildOrderBy, createTimeOrder, queryPage } from '../database/paging.js';
+import { queryRow, queryRows, sql } from '../database/sql.js';
+import { revealIdNumber } from '../encryption/id-numbers.js';
+import { matchSearch } from '../records/filters.js';
+import { deleteRecords } from '../records/queries.js';
+
+const DRAFT_ORDER = createTimeOrder({
+  table: 'drafts',
+  column: 'updated_at',
+  field: 'updatedAt',
+  direction: 'DESC',
+});
+
+const DRAFT_COLUMNS = sql`
+  id, agent_id AS "agentId", branch_id AS "branchId",
+  (SELECT name FROM agents WHERE id = drafts.agent_id) AS "agentName",
+  (SELECT name FROM branches WHERE id = drafts.branch_id) AS "branchName",
+  lead_id AS "leadId", 'draft' AS status, current_step AS "currentStep",
+  form_values AS "formValues", id_number_last4 AS "idNumberLast4",
+  version, created_at AS "createdAt", updated_at AS "updatedAt"`;
+
+function convertToDraft({ formValues, idNumberLast4, ...row }) {
+  return { ...row, ...formValues, customer: { ...formValues.customer, idNumberLast4 } };
+}
+
+export async function queryDraftPage(database, caller, query) {
+  const { search, accountType, productId, limit, cursor } = query;
+  const page = await queryPage(database, {
+    select: sql`SELECT ${DRAFT_COLUMNS} FROM drafts`,
+    table: 'drafts',
+    conditions: [
+      matchScope('drafts', caller, query),
+      matchSearch('drafts', search),
+      accountType && sql`form_values ->> 'accountType' = ${accountType}`,
+      productId && sql`form_values -> 'products' ? ${productId}`,
+    ],
+    order: DRAFT_ORDER,
+    limit,
+    cursor,
+  });
+  return { ...page, items: page.items.map(convertToDraft) };
+}
+
+/**
+ * Returns each Draft in the caller's scope that matches `condition`, last saved first. The caller's
+ * own drafts have `customer.idNumber`.
+ */
+export async function listDraftDetails(database, keyring, caller, condition) {
+  const rows = await queryRows(
+    database,
+    sql`SELECT ${DRAFT_COLUMNS},
+          CASE WHEN agent_id = ${caller.id} THEN id_number_encrypted END AS "idNumberEncrypted"
+        FROM drafts WHERE ${matchScope('drafts', caller)} AND (${condition})
+        ORDER BY ${buildOrderBy(DRAFT_ORDER)}`,
+  );
+  return rows.map((row) => revealIdNumber(keyring, convertToDraft(row)));
+}
+
+export async function findDraftDetail(database, keyring, caller, id) {
+  const [draft] = await listDraftDetails(database, keyring, caller, sql`id = ${id}`);
+  return draft;
+}
+
+export async function findDraftLeadId(database, caller, id) {
+  const isOwn = matchScope('drafts', caller, { scope: 'me' });
+  const row = await queryRow(
+    database,
+    sql`SELECT lead_id FROM drafts WHERE id = ${id} AND ${isOwn}`,
+  );
+  return row?.lead_id;
+}
+
+/** Returns `{ type, id }` of the lead's draft or account, or undefined. */
+export function findLeadLink(database, leadId) {
+  return queryRow(
+    database,
+    sql`SELECT 'draft' AS type, id FROM drafts WHERE lead_id = ${leadId}
+        UNION ALL SELECT 'account', id FROM accounts WHERE lead_id = ${leadId}`,
+  );
+}
+
+/** Deletes the locked draft with its follow-ups, and returns the changes. */
+export async function deleteDraftWithFollowUps(client, id, now) {
+  return [
+    ...(await deleteRecords(client, 'followUps', sql`draft_id = ${id}`, now)),
+    ...(await deleteRecords(client, 'drafts', sql`id = ${id}`, now)),
+  ];
+}
+
+/** Moves the draft's follow-ups to its account. The id lives on, so it gets no tombstone. */
+export async function deleteSubmittedDraft(client, id) {
+  await queryRows(
+    client,
+    sql`WITH moved_follow_ups AS (
+          UPDATE follow_ups SET account_id = draft_id, draft_id = NULL WHERE draft_id = ${id}
+        )
+        DELETE FROM drafts WHERE id = ${id}`,
+  );
+}

@@ -1,0 +1,24 @@
+import { getPeriodRange, parseSearch } from '@swagat/rules';
+import { raw, sql } from '../database/sql.js';
+
+function createContainsPattern(text) {
+  return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+}
+
+/** The SQL form of `matchesSearch` in @swagat/rules. Returns null for blank `searchText`. */
+export function matchSearch(table, searchText) {
+  const search = parseSearch(searchText);
+  if (!search) return null;
+  const matchesName = sql`${raw(table)}.search_name LIKE ${createContainsPattern(search.nameText)}`;
+  if (!search.digits) return matchesName;
+  return sql`(${matchesName} OR ${raw(table)}.mobile LIKE ${createContainsPattern(search.digits)})`;
+}
+
+/** Returns the current `period` in the bank's time zone, or undefined without a `period`. */
+export function getCurrentRange({ clock, config }, period) {
+  return period && getPeriodRange(period, clock.now(), config.timeZone);
+}
+
+export function matchRange(column, { start, end }) {
+  return sql`${raw(column)} >= ${start} AND ${raw(column)} < ${end}`;
+}
