@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { spacing } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
 
 /** Centres a picker above its Cancel and Done buttons. */
 export function InlinePickerLayout({ children, onCancel, onDone }) {
@@ -8,16 +8,16 @@ export function InlinePickerLayout({ children, onCancel, onDone }) {
     <View style={styles.container}>
       <View style={styles.picker}>{children}</View>
       <View style={styles.actions}>
-        <Button label="Cancel" variant="secondary" onPress={onCancel} style={styles.action} />
-        <Button label="Done" onPress={onDone} style={styles.action} />
+        <Button title="Cancel" variant="outline" onPress={onCancel} style={styles.action} />
+        <Button title="Done" onPress={onDone} style={styles.action} />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.md },
+  container: { gap: SPACING.md },
   picker: { alignItems: 'center' },
-  actions: { flexDirection: 'row', gap: spacing.md },
+  actions: { flexDirection: 'row', gap: SPACING.md },
   action: { flex: 1 },
 });

@@ -1,5 +1,6 @@
 import { format } from 'node:util';
 import { configure } from '@testing-library/react-native';
+import { runCleanups } from './cleanup';
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
@@ -22,7 +23,8 @@ beforeEach(() => {
   }
 });
 
-afterEach(() => {
+afterEach(async () => {
+  await runCleanups();
   const messages = consoleMessages.splice(0);
   if (messages.length > 0) throw new Error(messages.join('\n\n'));
 });
