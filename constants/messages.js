@@ -24,6 +24,8 @@ const ERROR_MESSAGES = {
   offline: 'This needs a connection. Try again when you are back online.',
   timeout: 'The server did not answer in time. Please try again.',
   storage_failed: 'Could not save on this phone. Free some space and try again.',
+  photo_unreadable: 'The photo is no longer on this phone. Take it again.',
+  unreadable: 'This change was damaged on this phone and cannot be sent. Enter it again.',
   blocked_by_earlier_change:
     'An earlier change for this customer needs attention first. See Unsent changes in Profile.',
 

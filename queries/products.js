@@ -1,3 +1,5 @@
+import { useCallback } from 'react';
+
 import { useSnapshot } from './useRecords';
 import { useServerQuery } from './useServerQuery';
 
@@ -14,4 +16,13 @@ export function useProductsQuery() {
   const products = storedProducts ?? data?.items;
   if (products) return { products, isLoading: false, error: null, refresh };
   return { products: NO_PRODUCTS, isLoading, error, refresh };
+}
+
+/** Returns a stable `getProductName(productId)`. */
+export function useProductNames() {
+  const { products } = useProductsQuery();
+  return useCallback(
+    (productId) => products.find(({ id }) => id === productId)?.name ?? 'Other product',
+    [products],
+  );
 }

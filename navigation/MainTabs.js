@@ -1,0 +1,32 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { useDueCount } from '../queries/pendingItems';
+import { ROUTES } from './routes';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator();
+
+const TAB_ICONS = {
+  [ROUTES.dashboard]: 'bar-chart-2',
+  [ROUTES.leads]: 'users',
+  [ROUTES.accounts]: 'credit-card',
+  [ROUTES.pending]: 'clock',
+  [ROUTES.profile]: 'user',
+};
+
+function renderTabBar(props) {
+  return <TabBar {...props} />;
+}
+
+export function MainTabs() {
+  const dueCount = useDueCount();
+
+  const getScreenOptions = ({ route }) => ({
+    headerShown: false,
+    freezeOnBlur: true,
+    tabBarIconName: TAB_ICONS[route.name],
+    tabBarBadge: route.name === ROUTES.pending ? dueCount : undefined,
+  });
+
+  return <Tab.Navigator tabBar={renderTabBar} screenOptions={getScreenOptions}></Tab.Navigator>;
+}

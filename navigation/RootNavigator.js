@@ -1,0 +1,33 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect } from 'react';
+
+import { COLORS } from '../constants/theme';
+import { AgentProviders } from '../context/AgentProviders';
+import { useSession } from '../context/SessionContext';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { StorageErrorScreen } from '../screens/auth/StorageErrorScreen';
+import { RootStack } from './RootStack';
+
+const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: COLORS.page } };
+const DOCUMENT_TITLE = { enabled: false };
+
+export function RootNavigator() {
+  const { status } = useSession();
+
+  useEffect(() => {
+    if (status !== 'loading') SplashScreen.hide();
+  }, [status]);
+
+  if (status === 'loading') return null;
+  if (status === 'unavailable') return <StorageErrorScreen />;
+  if (status === 'signedOut') return <SignInScreen />;
+
+  return (
+    <AgentProviders>
+      <NavigationContainer theme={THEME} documentTitle={DOCUMENT_TITLE}>
+        <RootStack />
+      </NavigationContainer>
+    </AgentProviders>
+  );
+}
