@@ -11,8 +11,8 @@ import { showErrorToast } from './showErrorToast';
  * @param {(values) => void} props.onSaved Called after either kind of save.
  */
 export function SaveButtons({ form, mutation, onSaved, ...buttonProps }) {
-  const { isPending, runAction } = useAsyncAction((save) =>
-    form.handleSubmit(async (values) => {
+  function createSubmitHandler(save) {
+    return form.handleSubmit(async (values) => {
       try {
         await save(values);
       } catch (error) {
@@ -21,27 +21,29 @@ export function SaveButtons({ form, mutation, onSaved, ...buttonProps }) {
         return;
       }
       onSaved(values);
-    })(),
-  );
+    });
+  }
 
   async function saveOnPhone(values) {
     await mutation.saveOnPhone(values);
     showToast({ type: 'success', message: 'Saved on this phone. It will be sent when it can.' });
   }
 
-  const canSend = !mutation.isOffline || mutation.hasFailed || isPending;
+  const sending = useAsyncAction(createSubmitHandler(mutation.send));
+  const canSend = !mutation.isOffline || mutation.hasFailed || sending.isPending;
+
   return (
     <>
-      {mutation.canSaveOnPhone && !isPending && (
+      {mutation.canSaveOnPhone && !sending.isPending && (
         <Button
           title="Save on this phone"
           icon="smartphone"
           variant={canSend ? 'outline' : buttonProps.variant}
-          onPress={() => runAction(saveOnPhone)}
+          onPress={createSubmitHandler(saveOnPhone)}
         />
       )}
       {canSend && (
-        <Button {...buttonProps} isLoading={isPending} onPress={() => runAction(mutation.send)} />
+        <Button {...buttonProps} isLoading={sending.isPending} onPress={sending.runAction} />
       )}
     </>
   );
