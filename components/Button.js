@@ -35,7 +35,7 @@ export function Button({
   style,
   ...pressableProps
 }) {
-  const { isPending, runAction } = useAsyncAction(onPress);
+  const { isPending, runAction } = useAsyncAction(isLoading ? undefined : onPress);
   const isBusy = isLoading || isPending;
   const isSmall = size === 'small';
   const iconSize = isSmall ? 15 : 18;
@@ -44,7 +44,7 @@ export function Button({
     <Touchable
       aria-label={title}
       aria-busy={isBusy}
-      onPress={isBusy ? undefined : runAction}
+      onPress={runAction}
       style={[styles.target, style]}
       {...pressableProps}
     >

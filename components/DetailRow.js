@@ -32,6 +32,6 @@ export function DetailRow({ label, value, placeholder = 'Not given', isStacked =
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.lg },
   stack: { gap: 2 },
-  label: { maxWidth: '45%' },
-  value: { flex: 1, textAlign: 'right' },
+  label: { flexShrink: 0, maxWidth: '45%' },
+  value: { flex: 1, minWidth: 0, textAlign: 'right' },
 });

@@ -13,6 +13,12 @@ import { OptionSheet } from './OptionSheet';
 export function FilterChip({ label, options, value, onChange, allLabel = 'All' }) {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const selectedOption = options.find((option) => option.value === value);
+  const allOption = {
+    value: null,
+    label: allLabel,
+    icon: options[0]?.icon && 'list',
+    tone: 'neutral',
+  };
 
   return (
     <>
@@ -27,7 +33,7 @@ export function FilterChip({ label, options, value, onChange, allLabel = 'All' }
       <OptionSheet
         isVisible={isSheetVisible}
         title={label}
-        options={[{ value: null, label: allLabel }, ...options]}
+        options={[allOption, ...options]}
         value={value ?? null}
         onSelect={onChange}
         onClose={() => setIsSheetVisible(false)}

@@ -28,7 +28,7 @@ const ANIMATIONS = {
   ),
   grow: createEntrance({ transform: [{ scaleX: 0 }] }, { transform: [{ scaleX: 1 }] }),
   pulse: {
-    animationName: { from: { opacity: 1 }, to: { opacity: 0.55 } },
+    animationName: { from: { opacity: 1 }, to: { opacity: 0.7 } },
     animationDuration: DURATIONS_MS.pulse,
     animationDirection: 'alternate',
     animationIterationCount: 'infinite',

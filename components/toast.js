@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,27 +14,20 @@ const TOAST_TYPES = {
   error: { icon: 'alert-circle', tone: 'danger', durationMs: 6000 },
 };
 
+/** The `setIsActive` function of each mounted host, oldest first. */
+const hosts = [];
 let visibleToast = null;
 
 function presentToast(toast) {
+  visibleToast = hosts.length > 0 ? toast : null;
   Toast.show({
     type: toast.type,
     text1: toast.message,
     visibilityTime: TOAST_TYPES[toast.type].durationMs,
-    onShow: () => {
-      visibleToast = toast;
-    },
     onHide: () => {
       if (visibleToast === toast) visibleToast = null;
     },
   });
-}
-
-// A toast shown just before its sheet closes would otherwise unmount with the sheet's host.
-function moveToastToNextHost() {
-  const toast = visibleToast;
-  visibleToast = null;
-  if (toast) presentToast(toast);
 }
 
 /** @param {{ type?: 'success' | 'info' | 'error', message: string }} toast */
@@ -61,11 +54,38 @@ const TOAST_CONFIG = { success: renderToast, info: renderToast, error: renderToa
 const SLIDE_ANIMATION = { type: 'timing', duration: DURATIONS_MS.short };
 const NO_ANIMATION = { type: 'timing', duration: 0 };
 
-/** Mount once after the navigator. Each sheet mounts its own, and the newest host is used. */
+function activateNewestHost() {
+  hosts.forEach((setIsActive, index) => setIsActive(index === hosts.length - 1));
+  if (hosts.length === 0) visibleToast = null;
+}
+
+/**
+ * Mount once after the navigator; each sheet mounts its own. Only the newest host renders, because
+ * the library would use whichever rendered last, even one that a sheet covers.
+ */
 export function ToastHost() {
+  const [isActive, setIsActive] = useState(false);
+
+  useEffect(() => {
+    hosts.push(setIsActive);
+    activateNewestHost();
+    return () => {
+      hosts.splice(hosts.indexOf(setIsActive), 1);
+      activateNewestHost();
+    };
+  }, []);
+
+  return isActive ? <ActiveToastHost /> : null;
+}
+
+function ActiveToastHost() {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
-  useEffect(() => moveToastToNextHost, []);
+
+  // Continues the toast of the previous host, such as one shown just before its sheet closed.
+  useEffect(() => {
+    if (visibleToast) presentToast(visibleToast);
+  }, []);
 
   return (
     <Toast

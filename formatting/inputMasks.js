@@ -33,13 +33,20 @@ export function formatDateInput(text) {
   return parseDate(text).value?.replace(ISO_DATE, '$3/$2/$1') ?? text ?? '';
 }
 
+/** True when the two texts differ by one inserted or deleted character. */
+function isKeystroke(text, previousText) {
+  const [shorter, longer] = [text, previousText].sort((left, right) => left.length - right.length);
+  if (longer.length !== shorter.length + 1) return false;
+  const index = longer.split('').findIndex((character, offset) => character !== shorter[offset]);
+  return longer.slice(index + 1) === shorter.slice(index);
+}
+
 /**
  * Regroups the digits after each keystroke. A paste is unchanged, so that the decimal comma of
  * "500,50" is refused rather than read as 50,050.
  */
 export function applyAmountMask(text, previousText) {
-  const isKeystroke = Math.abs(text.length - previousText.length) === 1;
-  const match = isKeystroke && TYPED_AMOUNT.exec(text);
+  const match = isKeystroke(text, previousText) && TYPED_AMOUNT.exec(text);
   return match ? `${groupDigits(match[1].replace(/,/g, ''))}${match[2] ?? ''}` : text;
 }
 

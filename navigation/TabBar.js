@@ -55,7 +55,7 @@ function Tab({ label, icon, badgeCount, isFocused, onPress }) {
         color={color}
         numberOfLines={1}
         maxFontSizeMultiplier={MAX_LABEL_SCALE}
-        style={!isFocused && styles.inactiveLabel}
+        style={[styles.label, !isFocused && styles.inactiveLabel]}
       >
         {label}
       </AppText>
@@ -79,6 +79,7 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.card,
   },
   tab: { flex: 1, alignItems: 'center', gap: 3, paddingTop: 10, paddingBottom: 6 },
+  label: { fontSize: 11.5 },
   inactiveLabel: { fontFamily: FONTS.semiBold },
   underline: { width: 20, height: 3, borderRadius: RADII.pill },
   activeUnderline: { backgroundColor: COLORS.accent },

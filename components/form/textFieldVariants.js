@@ -1,3 +1,5 @@
+import { useContext } from 'react';
+
 import { ID_TYPE_LABELS } from '../../constants/labels';
 import { getIdTypoHint } from '../../constants/messages';
 import { formatMobile } from '../../formatting/identifiers';
@@ -8,6 +10,7 @@ import {
   formatDateInput,
 } from '../../formatting/inputMasks';
 import { formatAmount } from '../../formatting/numbers';
+import { HalfWidthContext } from './FieldRow';
 import { FormTextField } from './FormTextField';
 
 // Each variant is a FormTextField with the icon, keyboard and mask of its kind of value.
@@ -30,11 +33,13 @@ export function FormEmailField(props) {
 }
 
 export function FormMobileField(props) {
+  const isHalfWidth = useContext(HalfWidthContext);
+
   return (
     <FormTextField
       label="Mobile"
       icon="phone"
-      prefix="+91"
+      prefix={isHalfWidth ? undefined : '+91'}
       keyboardType="phone-pad"
       mask={applyMobileMask}
       formatValue={formatMobile}

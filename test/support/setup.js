@@ -1,5 +1,7 @@
 import { format } from 'node:util';
 import { configure } from '@testing-library/react-native';
+import { loadAsync } from 'expo-font';
+import { FONT_ASSETS } from '../../constants/fonts';
 import { runCleanups } from './cleanup';
 
 jest.mock('react-native-keyboard-controller', () =>
@@ -12,6 +14,9 @@ jest.mock(
 
 // Screens wait for real HTTP requests, which a busy machine delays past the default second.
 configure({ asyncUtilTimeout: 10_000 });
+
+// An icon whose font is not loaded yet would update itself outside act().
+beforeAll(() => loadAsync(FONT_ASSETS));
 
 // Any console.error or console.warn fails the test. A test that expects one silences it with
 // `jest.spyOn(console, 'error').mockImplementation(() => {})`.
