@@ -4,7 +4,7 @@
  *   const server = await startFakeServer();
  *   const lead = server.createLead();
  *   const app = await renderApp({ server });
- *   await app.navigate('LeadDetail', { leadId: lead.id });
+ *   await app.navigate(ROUTES.leadDetail, { leadId: lead.id });
  *   await app.user.press(await screen.findByRole('button', { name: 'Edit' }));
  *
  *   await app.waitForSnapshot();                 // the offline copy is on the phone
@@ -28,7 +28,7 @@ import { createTestDevice } from './testDevice';
 /** Returns the `navigation` prop of the root stack's first screen. */
 function getRootNavigation() {
   const [rootScreen] = screen.UNSAFE_root.findAll(({ props }) => props.navigation && props.route);
-  if (!rootScreen) throw new Error('App has not mounted a screen');
+  if (!rootScreen) throw new Error('App shows no navigator; nobody may be signed in');
   return rootScreen.props.navigation;
 }
 
@@ -56,7 +56,8 @@ export async function renderApp({
 
   async function startApp() {
     render(<App services={device.createServices()} apiUrl={server.url} />);
-    await waitFor(getRootNavigation);
+    // App shows no text until it has opened the stored session.
+    await screen.findAllByText(/\S/);
   }
 
   function setServerReachable(isReachable) {
@@ -75,7 +76,6 @@ export async function renderApp({
     device,
     camera: device.camera,
     user: userEvent.setup(),
-    navigate: (name, params) => act(async () => getRootNavigation().navigate(name, params)),
     setActive: (isActive) => act(async () => device.setActive(isActive)),
     setServerReachable: (isReachable) => act(async () => setServerReachable(isReachable)),
     pressHardwareBack: () => act(async () => DeviceEventEmitter.emit('hardwareBackPress')),
@@ -85,6 +85,12 @@ export async function renderApp({
         setServerReachable(isOnline);
         device.setConnected(isOnline);
       }),
+
+    /** For a tab, use `navigate(ROUTES.tabs, { screen: ROUTES.leads })`. */
+    async navigate(name, params) {
+      const navigation = await waitFor(getRootNavigation);
+      await act(async () => navigation.navigate(name, params));
+    },
 
     async restart() {
       device.killApp();
