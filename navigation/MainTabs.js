@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { useDueCount } from '../queries/pendingItems';
+import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
+import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { ROUTES } from './routes';
 import { TabBar } from './TabBar';
 
@@ -28,5 +30,10 @@ export function MainTabs() {
     tabBarBadge: route.name === ROUTES.pending ? dueCount : undefined,
   });
 
-  return <Tab.Navigator tabBar={renderTabBar} screenOptions={getScreenOptions}></Tab.Navigator>;
+  return (
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={getScreenOptions}>
+      <Tab.Screen name={ROUTES.dashboard} component={DashboardScreen} />
+      <Tab.Screen name={ROUTES.profile} component={ProfileScreen} />
+    </Tab.Navigator>
+  );
 }

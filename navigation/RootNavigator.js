@@ -7,13 +7,14 @@ import { AgentProviders } from '../context/AgentProviders';
 import { useSession } from '../context/SessionContext';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { StorageErrorScreen } from '../screens/auth/StorageErrorScreen';
+import { FirstPasswordScreen } from '../screens/profile/FirstPasswordScreen';
 import { RootStack } from './RootStack';
 
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: COLORS.page } };
 const DOCUMENT_TITLE = { enabled: false };
 
 export function RootNavigator() {
-  const { status } = useSession();
+  const { status, agent } = useSession();
 
   useEffect(() => {
     if (status !== 'loading') SplashScreen.hide();
@@ -22,6 +23,7 @@ export function RootNavigator() {
   if (status === 'loading') return null;
   if (status === 'unavailable') return <StorageErrorScreen />;
   if (status === 'signedOut') return <SignInScreen />;
+  if (agent.mustChangePassword) return <FirstPasswordScreen />;
 
   return (
     <AgentProviders>

@@ -1,5 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { ChangePasswordScreen } from '../screens/profile/ChangePasswordScreen';
+import { DataDeletionScreen } from '../screens/profile/DataDeletionScreen';
+import { UnsentChangesScreen } from '../screens/sync/UnsentChangesScreen';
 import { MainTabs } from './MainTabs';
 import { ROUTES } from './routes';
 
@@ -10,6 +13,9 @@ export function RootStack() {
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name={ROUTES.tabs} component={MainTabs} />
+      <Stack.Screen name={ROUTES.unsentChanges} component={UnsentChangesScreen} />
+      <Stack.Screen name={ROUTES.changePassword} component={ChangePasswordScreen} />
+      <Stack.Screen name={ROUTES.dataDeletion} component={DataDeletionScreen} />
     </Stack.Navigator>
   );
 }

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { useRuntime } from '../context/SessionContext';
+import { requireConnection } from '../sync/actions';
 import { isUnsent, listDependents, listUnsentCommands } from '../sync/commandList';
 import {
   detachDraft,
@@ -77,20 +78,18 @@ export function useConflictQuery(command) {
 /** Each action takes a command; see `sync/conflicts.js`. */
 export function useCommandActions() {
   const runtime = useRuntime();
-  const { connection, queue, sender } = runtime;
+  const { queue, sender } = runtime;
 
-  /** Resolves with false when there is no connection. */
   async function sendNow() {
-    const isOnline = await connection.checkNow();
+    await requireConnection(runtime);
     sender.sendNow();
-    return isOnline;
   }
 
   return {
     sendNow,
     async retry(command) {
-      if (command.error) await queue.rewrite([command.id]);
-      return sendNow();
+      await queue.rewrite([command.id]);
+      await sendNow();
     },
     listDependents: (command) => listDependents(queue.commands.getValue(), command),
     discard: (command) => discardCommand(runtime, command),

@@ -45,9 +45,13 @@ export const completeFollowUp = {
   resource: 'followUps',
   /** @param options.next The next follow-up's `{ id, dueAt, note }`, or null. */
   create: (followUp, { outcome, next }) =>
-    createInput('completeFollowUp', followUp, { outcome, next: next ?? undefined }),
+    createInput('completeFollowUp', followUp, {
+      outcome,
+      next: next ?? undefined,
+      targetType: followUp.targetType,
+    }),
   async send({ recordId, baseVersion, payload, idempotencyKey }, { api }) {
-    const body = { version: baseVersion, done: true, ...payload };
+    const body = { version: baseVersion, done: true, outcome: payload.outcome, next: payload.next };
     const { next, ...followUp } = await api.updateFollowUp(recordId, body, idempotencyKey);
     return { followUps: next ? [followUp, next] : [followUp] };
   },
