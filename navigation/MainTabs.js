@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useDueCount } from '../queries/pendingItems';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
+import { LeadsScreen } from '../screens/leads/LeadsScreen';
 import { ROUTES } from './routes';
 import { TabBar } from './TabBar';
 
@@ -33,6 +34,8 @@ export function MainTabs() {
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={getScreenOptions}>
       <Tab.Screen name={ROUTES.dashboard} component={DashboardScreen} />
+
+      <Tab.Screen name={ROUTES.leads} component={LeadsScreen} />
       <Tab.Screen name={ROUTES.profile} component={ProfileScreen} />
     </Tab.Navigator>
   );
