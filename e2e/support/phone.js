@@ -12,6 +12,7 @@ export async function startPhone(page, apiUrl) {
   const context = page.context();
   const previewUrl = new URL(process.env.PREVIEW_URL);
   const errors = [];
+  let isOffline = false;
 
   page.on('pageerror', (error) => errors.push(error.stack));
   page.on('console', (message) => {
@@ -21,6 +22,9 @@ export async function startPhone(page, apiUrl) {
   // The app's own files come through Playwright, so that it starts offline as an installed one does.
   await context.route(`${previewUrl.origin}/**`, async (route) =>
     route.fulfill({ response: await route.fetch({ timeout: 0 }) }),
+  );
+  await context.route(`${apiUrl}/**`, (route) =>
+    isOffline ? route.abort('internetdisconnected') : route.fallback(),
   );
   // Metro would reload the page whenever a source file changes.
   await context.routeWebSocket(`ws://${previewUrl.host}/**`, () => {});
@@ -43,10 +47,19 @@ export async function startPhone(page, apiUrl) {
     },
 
     /** Airplane mode. */
-    setOnline: (isOnline) => context.setOffline(!isOnline),
+    async setOnline(isOnline) {
+      isOffline = !isOnline;
+      await context.setOffline(isOffline);
+    },
 
     /** Kills the app and starts it on the same storage, offline too. */
-    restart: () => page.reload(),
+    async restart() {
+      await page.reload();
+      if (!isOffline) return;
+      // A new document reports `navigator.onLine` as true until the emulation changes.
+      await context.setOffline(false);
+      await context.setOffline(true);
+    },
 
     /** Denies the camera for good. */
     async denyCamera() {
