@@ -15,9 +15,7 @@ export function DetailRow({ label, value, placeholder = 'Not given', isStacked =
 
   return (
     <View accessible style={isStacked ? styles.stack : styles.row}>
-      <AppText variant="caption" style={!isStacked && styles.label}>
-        {label}
-      </AppText>
+      <AppText variant="caption">{label}</AppText>
       <AppText
         variant={isEmpty ? 'caption' : 'value'}
         color={isEmpty ? COLORS.textSecondary : COLORS.text}
@@ -30,8 +28,8 @@ export function DetailRow({ label, value, placeholder = 'Not given', isStacked =
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.lg },
+  // A value too long to fit beside its label moves to the next line whole.
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.lg },
   stack: { gap: 2 },
-  label: { flexShrink: 0, maxWidth: '45%' },
-  value: { flex: 1, minWidth: 0, textAlign: 'right' },
+  value: { flexGrow: 1, maxWidth: '100%', textAlign: 'right' },
 });
