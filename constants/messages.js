@@ -93,7 +93,7 @@ const REQUIRED_MESSAGES = {
   kitNumber: 'Scan, enter or choose a kit.',
   dueAt: 'Choose when to follow up.',
   outcome: 'Write what happened, or choose an outcome.',
-  note: 'Write a short note.',
+  note: 'Write a reason, or choose one.',
   to: 'Choose the new status.',
   password: 'Enter your password.',
   currentPassword: 'Enter your current password.',

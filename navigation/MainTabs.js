@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { useDueCount } from '../queries/pendingItems';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
+import { PendingScreen } from '../screens/pending/PendingScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { LeadsScreen } from '../screens/leads/LeadsScreen';
 import { ROUTES } from './routes';
@@ -36,6 +37,7 @@ export function MainTabs() {
       <Tab.Screen name={ROUTES.dashboard} component={DashboardScreen} />
 
       <Tab.Screen name={ROUTES.leads} component={LeadsScreen} />
+      <Tab.Screen name={ROUTES.pending} component={PendingScreen} />
       <Tab.Screen name={ROUTES.profile} component={ProfileScreen} />
     </Tab.Navigator>
   );

@@ -11,16 +11,17 @@ import { useRefusalRemedies } from './useRefusalRemedies';
  * Says why the server refused `command`, and offers its remedies. Renders nothing without one.
  * @param {(outcome: { recordId: string }) => void} [props.onResolved] Called once the work is queued
  *   again, which may be under another record's id.
+ * @param {boolean} [props.isInSheet] Leaves out the link, whose screen would open behind the sheet.
  */
-export function RefusalNotice({ command, onResolved }) {
-  return command ? <VisibleRefusalNotice command={command} onResolved={onResolved} /> : null;
+export function RefusalNotice({ command, ...props }) {
+  return command ? <VisibleRefusalNotice command={command} {...props} /> : null;
 }
 
-function VisibleRefusalNotice({ command, onResolved }) {
+function VisibleRefusalNotice({ command, isInSheet = false, onResolved }) {
   const navigation = useNavigation();
   const { remedies, sheet } = useRefusalRemedies(command, onResolved);
   // A held command belongs to the open form, and is not among the unsent changes.
-  const hasLink = remedies.length === 0 && !command.isHeld;
+  const hasLink = remedies.length === 0 && !command.isHeld && !isInSheet;
   const link = {
     title: 'See unsent changes',
     onPress: () => navigation.navigate(ROUTES.unsentChanges),
