@@ -147,6 +147,16 @@ components:
       required:
         - email
         - password
+    PasswordChange:
+      type: object
+      properties:
+        currentPassword:
+          type: string
+        newPassword:
+          type: string
+      required:
+        - currentPassword
+        - newPassword
     Profile:
       type: object
       properties:
@@ -226,6 +236,35 @@ components:
       required:
         - items
         - nextCursor
+    BranchAgentPage:
+      type: object
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/BranchAgent'
+        nextCursor:
+          type:
+            - string
+            - 'null'
+        totalCount:
+          type: integer
+          minimum: 0
+          description: On the first page only.
+      required:
+        - items
+        - nextCursor
+    BranchAgent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+      required:
+        - id
+        - name
     LeadPage:
       type: object
       properties:
@@ -1564,6 +1603,498 @@ components:
           format: uuid
       required:
         - accountId
+    FollowUpPage:
+      type: object
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/FollowUp'
+        nextCursor:
+          type:
+            - string
+            - 'null'
+        totalCount:
+          type: integer
+          minimum: 0
+          description: On the first page only.
+      required:
+        - items
+        - nextCursor
+    FollowUp:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        agentId:
+          type: string
+          format: uuid
+        agentName:
+          type: string
+        targetType:
+          type: string
+          enum:
+            - lead
+            - account
+          description: account also stands for a draft, whose account keeps its id.
+        targetId:
+          type: string
+          format: uuid
+        customerName:
+          type: string
+        customerMobile:
+          type: string
+        dueAt:
+          type: string
+          format: date-time
+        note:
+          type: string
+        done:
+          type: boolean
+        outcome:
+          type:
+            - string
+            - 'null'
+        doneAt:
+          type:
+            - string
+            - 'null'
+          format: date-time
+        version:
+          type: integer
+          minimum: 0
+          maximum: 2147483647
+        createdAt:
+          type: string
+          format: date-time
+      required:
+        - id
+        - agentId
+        - agentName
+        - targetType
+        - targetId
+        - customerName
+        - customerMobile
+        - dueAt
+        - note
+        - done
+        - outcome
+        - doneAt
+        - version
+        - createdAt
+    FollowUpCreation:
+      type: object
+      properties:
+        dueAt:
+          type: string
+          format: date-time
+          description: May be in the past.
+        note:
+          type:
+            - string
+            - 'null'
+        id:
+          type: string
+          format: uuid
+        targetType:
+          type: string
+          enum:
+            - lead
+            - account
+          description: account also stands for a draft, whose account keeps its id.
+        targetId:
+          type: string
+          format: uuid
+      required:
+        - dueAt
+        - id
+        - targetType
+        - targetId
+    UpdatedFollowUp:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        agentId:
+          type: string
+          format: uuid
+        agentName:
+          type: string
+        targetType:
+          type: string
+          enum:
+            - lead
+            - account
+          description: account also stands for a draft, whose account keeps its id.
+        targetId:
+          type: string
+          format: uuid
+        customerName:
+          type: string
+        customerMobile:
+          type: string
+        dueAt:
+          type: string
+          format: date-time
+        note:
+          type: string
+        done:
+          type: boolean
+        outcome:
+          type:
+            - string
+            - 'null'
+        doneAt:
+          type:
+            - string
+            - 'null'
+          format: date-time
+        version:
+          type: integer
+          minimum: 0
+          maximum: 2147483647
+        createdAt:
+          type: string
+          format: date-time
+        next:
+          anyOf:
+            - $ref: '#/components/schemas/FollowUp'
+            - type: 'null'
+      required:
+        - id
+        - agentId
+        - agentName
+        - targetType
+        - targetId
+        - customerName
+        - customerMobile
+        - dueAt
+        - note
+        - done
+        - outcome
+        - doneAt
+        - version
+        - createdAt
+        - next
+    FollowUpUpdate:
+      type: object
+      properties:
+        dueAt:
+          type: string
+          format: date-time
+          description: May be in the past.
+        note:
+          type:
+            - string
+            - 'null'
+        version:
+          type: integer
+          minimum: 0
+          maximum: 2147483647
+        done:
+          type: boolean
+          enum:
+            - true
+        outcome:
+          type: string
+          description: Required with done.
+        next:
+          type:
+            - object
+            - 'null'
+          properties:
+            dueAt:
+              type: string
+              format: date-time
+              description: May be in the past.
+            note:
+              type:
+                - string
+                - 'null'
+            id:
+              type: string
+              format: uuid
+          required:
+            - dueAt
+            - id
+          description: 'With done: a new follow-up on the same target.'
+      required:
+        - version
+    PendingItemPage:
+      type: object
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/PendingItem'
+        nextCursor:
+          type:
+            - string
+            - 'null'
+        totalCount:
+          type: integer
+          minimum: 0
+          description: On the first page only.
+        counts:
+          type: object
+          properties:
+            accounts:
+              type: integer
+              minimum: 0
+            followUps:
+              type: integer
+              minimum: 0
+            due:
+              type: integer
+              minimum: 0
+              description: Items overdue or due today in the bank's time zone.
+          required:
+            - accounts
+            - followUps
+            - due
+          description: On the first page only. Ignores kind.
+      required:
+        - items
+        - nextCursor
+    PendingItem:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          type: string
+          enum:
+            - account
+            - follow_up
+        dueAt:
+          type: string
+          format: date-time
+          description: For an account, its submittedAt.
+        account:
+          anyOf:
+            - $ref: '#/components/schemas/Account'
+            - type: 'null'
+        followUp:
+          anyOf:
+            - $ref: '#/components/schemas/FollowUp'
+            - type: 'null'
+      required:
+        - id
+        - kind
+        - dueAt
+        - account
+        - followUp
+    Dashboard:
+      type: object
+      properties:
+        accountsCreated:
+          type: integer
+          minimum: 0
+          description: Accounts submitted in the period.
+        productsSold:
+          type: integer
+          minimum: 0
+          description: Products of accounts activated in the period.
+        leadsConverted:
+          type: integer
+          minimum: 0
+        leadsCreated:
+          type: integer
+          minimum: 0
+        period:
+          $ref: '#/components/schemas/Period'
+        scope:
+          $ref: '#/components/schemas/Scope'
+        periodStart:
+          type: string
+          format: date-time
+        periodEnd:
+          type: string
+          format: date-time
+          description: Exclusive.
+        conversionRate:
+          type:
+            - number
+            - 'null'
+          description: leadsConverted / leadsCreated. It may exceed 1; null for no divisor.
+        accountsActivated:
+          type: integer
+          minimum: 0
+        hasRecords:
+          type: boolean
+          description: The scope has a lead, draft or account.
+        accountsByType:
+          type: array
+          items:
+            type: object
+            properties:
+              accountType:
+                type: string
+                enum:
+                  - savings
+                  - current
+              count:
+                type: integer
+                minimum: 0
+            required:
+              - accountType
+              - count
+        productsSoldByProduct:
+          type: array
+          items:
+            type: object
+            properties:
+              productId:
+                type: string
+                minLength: 1
+                maxLength: 64
+              name:
+                type: string
+              count:
+                type: integer
+                minimum: 0
+            required:
+              - productId
+              - name
+              - count
+        agents:
+          type: array
+          items:
+            type: object
+            properties:
+              accountsCreated:
+                type: integer
+                minimum: 0
+                description: Accounts submitted in the period.
+              productsSold:
+                type: integer
+                minimum: 0
+                description: Products of accounts activated in the period.
+              leadsConverted:
+                type: integer
+                minimum: 0
+              leadsCreated:
+                type: integer
+                minimum: 0
+              agentId:
+                type: string
+                format: uuid
+              name:
+                type: string
+              overdueCount:
+                type: integer
+                minimum: 0
+                description: Pending items due before today.
+            required:
+              - accountsCreated
+              - productsSold
+              - leadsConverted
+              - leadsCreated
+              - agentId
+              - name
+              - overdueCount
+          description: Empty for scope=me.
+      required:
+        - accountsCreated
+        - productsSold
+        - leadsConverted
+        - leadsCreated
+        - period
+        - scope
+        - periodStart
+        - periodEnd
+        - conversionRate
+        - accountsActivated
+        - hasRecords
+        - accountsByType
+        - productsSoldByProduct
+        - agents
+    OfflineSnapshot:
+      type: object
+      properties:
+        agent:
+          $ref: '#/components/schemas/Agent'
+        branch:
+          $ref: '#/components/schemas/Branch'
+        timeZone:
+          type: string
+          description: The bank's IANA time zone.
+        products:
+          type: array
+          items:
+            $ref: '#/components/schemas/Product'
+        leads:
+          type: array
+          items:
+            $ref: '#/components/schemas/LeadDetail'
+        drafts:
+          type: array
+          items:
+            $ref: '#/components/schemas/Draft'
+        accounts:
+          type: array
+          items:
+            $ref: '#/components/schemas/Account'
+        followUps:
+          type: array
+          items:
+            $ref: '#/components/schemas/FollowUp'
+        generatedAt:
+          type: string
+          format: date-time
+      required:
+        - agent
+        - branch
+        - timeZone
+        - products
+        - leads
+        - drafts
+        - accounts
+        - followUps
+        - generatedAt
+    DeletionRequestPage:
+      type: object
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/DeletionRequest'
+        nextCursor:
+          type:
+            - string
+            - 'null'
+        totalCount:
+          type: integer
+          minimum: 0
+          description: On the first page only.
+      required:
+        - items
+        - nextCursor
+    DeletionRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        agentId:
+          type: string
+          format: uuid
+        requestedAt:
+          type: string
+          format: date-time
+        status:
+          type: string
+          enum:
+            - open
+            - done
+      required:
+        - id
+        - agentId
+        - requestedAt
+        - status
   parameters: {}
 paths:
   /health:
@@ -1685,6 +2216,60 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /auth/password:
+    post:
+      operationId: changePassword
+      summary: Change the caller's password, and revoke the caller's other tokens
+      description: A wrong currentPassword is a 400 with the field error password_incorrect.
+      tags:
+        - Authentication
+      security:
+        - bearerToken: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordChange'
+      responses:
+        '204':
+          description: No Content
+        '400':
+          description: validation_failed, malformed_request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '401':
+          description: unauthenticated
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '413':
+          description: payload_too_large
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '429':
+          description: rate_limited
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '500':
+          description: internal_error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: service_unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me:
     get:
       operationId: getProfile
@@ -1780,6 +2365,45 @@ paths:
                 $ref: '#/components/schemas/Error'
         '403':
           description: password_change_required
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '500':
+          description: internal_error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: service_unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /agents:
+    get:
+      operationId: listAgents
+      summary: List the active agents of the supervisor's branch, by name
+      tags:
+        - Reference data
+      security:
+        - bearerToken: []
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BranchAgentPage'
+        '401':
+          description: unauthenticated
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '403':
+          description: password_change_required, forbidden
           content:
             application/json:
               schema:
@@ -3328,6 +3952,661 @@ paths:
                 $ref: '#/components/schemas/Error'
         '413':
           description: payload_too_large
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '422':
+          description: idempotency_key_reused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '500':
+          description: internal_error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: service_unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /follow-ups:
+    get:
+      operationId: listFollowUps
+      summary: List follow-ups, earliest due first
+      description: The list of a draft or an account includes the open follow-ups of its lead.
+      tags:
+        - Follow-ups
+      security:
+        - bearerToken: []
+      parameters:
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 100
+            default: 25
+          required: false
+          name: limit
+          in: query
+        - schema:
+            type: string
+            description: nextCursor of the previous page.
+          required: false
+          description: nextCursor of the previous page.
+          name: cursor
+          in: query
+        - schema:
+            $ref: '#/components/schemas/Scope'
+          required: false
+          name: scope
+          in: query
+        - schema:
+            type: string
+            format: uuid
+            description: Narrows scope=branch to one agent.
+          required: false
+          description: Narrows scope=branch to one agent.
+          name: agentId
+          in: query
+        - schema:
+            type: string
+            enum:
+              - lead
+              - account
+            description: account also stands for a draft, whose account keeps its id.
+          required: false
+          description: account also stands for a draft, whose account keeps its id.
+          name: targetType
+          in: query
+        - schema:
+            type: string
+            format: uuid
+            description: Requires targetType.
+          required: false
+          description: Requires targetType.
+          name: targetId
+          in: query
+        - schema:
+            type: string
+            enum:
+              - 'true'
+              - 'false'
+          required: false
+          name: done
+          in: query
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FollowUpPage'
+        '400':
+          description: validation_failed, malformed_request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '401':
+          description: unauthenticated
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '403':
+          description: forbidden, password_change_required
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '500':
+          description: internal_error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: service_unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createFollowUp
+      summary: Create a follow-up under a client-supplied id
+      tags:
+        - Follow-ups
+      security:
+        - bearerToken: []
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[\x21-\x7e]{1,128}$
+            description: 'Makes a retry safe: a repeated request writes nothing.'
+          required: false
+          description: 'Makes a retry safe: a repeated request writes nothing.'
+          name: idempotency-key
+          in: header
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FollowUpCreation'
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FollowUp'
+        '400':
+          description: validation_failed, malformed_request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '401':
+          description: unauthenticated
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '403':
+          description: password_change_required, forbidden
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '404':
+          description: not_found
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '409':
+          description: version_conflict, id_unavailable, record_deleted
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '413':
+          description: payload_too_large
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '422':
+          description: idempotency_key_reused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '500':
+          description: internal_error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: service_unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /follow-ups/{id}:
+    get:
+      operationId: getFollowUp
+      summary: Get a follow-up
+      tags:
+        - Follow-ups
+      security:
+        - bearerToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FollowUp'
+        '400':
+          description: validation_failed, malformed_request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '401':
+          description: unauthenticated
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '403':
+          description: password_change_required
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '404':
+          description: not_found
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '500':
+          description: internal_error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: service_unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: updateFollowUp
+      summary: Reschedule an open follow-up, or mark it done and optionally add the next one
+      tags:
+        - Follow-ups
+      security:
+        - bearerToken: []
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+        - schema:
+            type: string
+            pattern: ^[\x21-\x7e]{1,128}$
+            description: 'Makes a retry safe: a repeated request writes nothing.'
+          required: false
+          description: 'Makes a retry safe: a repeated request writes nothing.'
+          name: idempotency-key
+          in: header
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FollowUpUpdate'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UpdatedFollowUp'
+        '400':
+          description: validation_failed, malformed_request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '401':
+          description: unauthenticated
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '403':
+          description: password_change_required, forbidden
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '404':
+          description: not_found
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '409':
+          description: version_conflict, id_unavailable, record_deleted, follow_up_already_done
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '413':
+          description: payload_too_large
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '422':
+          description: idempotency_key_reused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '500':
+          description: internal_error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: service_unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /pending-items:
+    get:
+      operationId: listPendingItems
+      summary: List the accounts that are not active and the open follow-ups, earliest due first
+      tags:
+        - Follow-ups
+      security:
+        - bearerToken: []
+      parameters:
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 100
+            default: 25
+          required: false
+          name: limit
+          in: query
+        - schema:
+            type: string
+            description: nextCursor of the previous page.
+          required: false
+          description: nextCursor of the previous page.
+          name: cursor
+          in: query
+        - schema:
+            $ref: '#/components/schemas/Scope'
+          required: false
+          name: scope
+          in: query
+        - schema:
+            type: string
+            format: uuid
+            description: Narrows scope=branch to one agent.
+          required: false
+          description: Narrows scope=branch to one agent.
+          name: agentId
+          in: query
+        - schema:
+            type: string
+            enum:
+              - account
+              - follow_up
+          required: false
+          name: kind
+          in: query
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PendingItemPage'
+        '400':
+          description: validation_failed, malformed_request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '401':
+          description: unauthenticated
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '403':
+          description: forbidden, password_change_required
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '500':
+          description: internal_error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: service_unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /dashboard:
+    get:
+      operationId: getDashboard
+      summary: Get the figures of the current day, week or month
+      description: Periods follow the bank's time zone, and weeks start on Monday.
+      tags:
+        - Dashboard
+      security:
+        - bearerToken: []
+      parameters:
+        - schema:
+            $ref: '#/components/schemas/Period'
+          required: false
+          name: period
+          in: query
+        - schema:
+            $ref: '#/components/schemas/Scope'
+          required: false
+          name: scope
+          in: query
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Dashboard'
+        '400':
+          description: validation_failed, malformed_request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '401':
+          description: unauthenticated
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '403':
+          description: forbidden, password_change_required
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '500':
+          description: internal_error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: service_unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /offline-snapshot:
+    get:
+      operationId: getOfflineSnapshot
+      summary: Get the caller's own work as full records, from one consistent view
+      description: All drafts, open follow-ups and accounts that are not active, with their leads and targets; the newest 500 open leads, 100 closed leads and 100 active accounts.
+      tags:
+        - Sync
+      security:
+        - bearerToken: []
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OfflineSnapshot'
+        '401':
+          description: unauthenticated
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '403':
+          description: password_change_required
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '500':
+          description: internal_error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: service_unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events:
+    get:
+      operationId: streamEvents
+      summary: Stream the changes in the caller's scope as server-sent events
+      description: '`ready` opens the stream. `change` has the data `{ changes: [{ resource, id, agentId }] }`. `resync` means that changes were not itemized. Refetch on `ready` and on `resync`. The stream ends when its token or its scope is no longer valid.'
+      tags:
+        - Sync
+      security:
+        - bearerToken: []
+      responses:
+        '200':
+          description: OK
+          content:
+            text/event-stream:
+              schema:
+                type: string
+        '401':
+          description: unauthenticated
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '403':
+          description: password_change_required
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '500':
+          description: internal_error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: service_unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /deletion-requests:
+    get:
+      operationId: listDeletionRequests
+      summary: List the caller's deletion requests, newest first
+      tags:
+        - Deletion requests
+      security:
+        - bearerToken: []
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletionRequestPage'
+        '401':
+          description: unauthenticated
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '403':
+          description: password_change_required
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '500':
+          description: internal_error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '503':
+          description: service_unavailable
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: requestDeletion
+      summary: Request the deletion of the caller's personal data
+      description: If a request is already open, the response is that request, with status 200.
+      tags:
+        - Deletion requests
+      security:
+        - bearerToken: []
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[\x21-\x7e]{1,128}$
+            description: 'Makes a retry safe: a repeated request writes nothing.'
+          required: false
+          description: 'Makes a retry safe: a repeated request writes nothing.'
+          name: idempotency-key
+          in: header
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletionRequest'
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletionRequest'
+        '400':
+          description: validation_failed, malformed_request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '401':
+          description: unauthenticated
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '403':
+          description: password_change_required
           content:
             application/json:
               schema:

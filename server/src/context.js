@@ -12,6 +12,12 @@ export const DEFAULT_CONFIG = {
   /** The age at which an attempt without a result expires. */
   kycAttemptLifetimeMs: DAY_MS,
   jobPollIntervalMs: 2_000,
+  /** Of event streams. Their sessions are checked at the same interval. */
+  heartbeatIntervalMs: 20_000,
+  /** In one process. A further event stream replaces the agent's oldest. */
+  maxStreamsPerAgent: 20,
+  /** The pause between checks of the LISTEN connection, and between attempts to replace it. */
+  listenerProbeIntervalMs: 1_000,
 };
 
 const systemClock = { now: () => new Date() };

@@ -13,11 +13,25 @@ export function findAgentByEmail(database, email) {
   );
 }
 
+function matchValidSession(now) {
+  return sql`expires_at > ${now} AND deactivated_at IS NULL`;
+}
+
 export function findSessionAgent(database, tokenHash, now) {
   return queryRow(
     database,
     sql`SELECT ${AGENT_COLUMNS} FROM sessions JOIN agents ON agents.id = sessions.agent_id
-        WHERE token_hash = ${tokenHash} AND expires_at > ${now} AND deactivated_at IS NULL`,
+        WHERE token_hash = ${tokenHash} AND ${matchValidSession(now)}`,
+  );
+}
+
+/** Returns `{ tokenHash, role, branchId }` for each of `tokenHashes` that is still valid. */
+export function listValidSessions(database, tokenHashes, now) {
+  return queryRows(
+    database,
+    sql`SELECT token_hash AS "tokenHash", role, branch_id AS "branchId"
+        FROM sessions JOIN agents ON agents.id = sessions.agent_id
+        WHERE token_hash = ANY (${tokenHashes}) AND ${matchValidSession(now)}`,
   );
 }
 
@@ -41,4 +55,21 @@ export async function insertSession(
 
 export async function deleteSession(database, tokenHash) {
   await queryRows(database, sql`DELETE FROM sessions WHERE token_hash = ${tokenHash}`);
+}
+
+export async function deleteOtherSessions(database, { id, tokenHash }) {
+  await queryRows(
+    database,
+    sql`DELETE FROM sessions WHERE agent_id = ${id} AND token_hash <> ${tokenHash}`,
+  );
+}
+
+/** Returns false if the agent's password is no longer `currentHash`. */
+export async function replacePasswordHash(database, agentId, { currentHash, newHash }) {
+  const rows = await queryRows(
+    database,
+    sql`UPDATE agents SET password_hash = ${newHash}, must_change_password = false
+        WHERE id = ${agentId} AND password_hash = ${currentHash} RETURNING id`,
+  );
+  return rows.length > 0;
 }

@@ -1,5 +1,11 @@
 import { defineRoute } from '../http/route.js';
-import { credentialsSchema, profileSchema, sessionSchema } from './schemas.js';
+import { changePassword } from './password-change.js';
+import {
+  credentialsSchema,
+  passwordChangeSchema,
+  profileSchema,
+  sessionSchema,
+} from './schemas.js';
 import { getProfile, signIn, signOut } from './service.js';
 
 const tag = 'Authentication';
@@ -28,6 +34,20 @@ export const authRoutes = [
     access: 'session',
     responses: { 204: null },
     handle: signOut,
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/auth/password',
+    operationId: 'changePassword',
+    tag,
+    summary: "Change the caller's password, and revoke the caller's other tokens",
+    description: 'A wrong currentPassword is a 400 with the field error password_incorrect.',
+    access: 'session',
+    body: passwordChangeSchema,
+    bodyLimitBytes: CREDENTIALS_LIMIT_BYTES,
+    responses: { 204: null },
+    errors: ['rate_limited'],
+    handle: changePassword,
   }),
   defineRoute({
     method: 'get',

@@ -27,4 +27,8 @@ export const credentialsSchema = z
   .object({ email: z.string(), password: z.string() })
   .meta({ id: 'Credentials' });
 
+export const passwordChangeSchema = z
+  .object({ currentPassword: z.string(), newPassword: z.string() })
+  .meta({ id: 'PasswordChange' });
+
 export const sessionSchema = profileSchema.extend({ token: z.string() }).meta({ id: 'Session' });

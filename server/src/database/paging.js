@@ -45,20 +45,31 @@ async function countRows(database, table, conditions) {
   return rowCount;
 }
 
+/** Returns up to `limit` + 1 rows; the extra one shows that a next page exists. */
+export function queryRowsAfterCursor(database, { select, conditions, order, limit, cursor }) {
+  const where = joinConditions([...conditions, cursor && matchRowsAfterCursor(order, cursor)]);
+  return queryRows(
+    database,
+    sql`${select} WHERE ${where} ORDER BY ${buildOrderBy(order)} LIMIT ${limit + 1}`,
+  );
+}
+
+/** Returns `{ items, nextCursor }` for the first `limit` of the sorted `rows`. */
+export function createPage(rows, limit, getKey) {
+  const items = rows.slice(0, limit);
+  return { items, nextCursor: rows.length > limit ? encodeCursor(getKey(items.at(-1))) : null };
+}
+
 /**
  * Returns one keyset page, `{ items, nextCursor }`, with `totalCount` when there is no `cursor`.
  * @param options.select A `SELECT ... FROM table [JOIN ...]` template.
  * @param options.conditions Templates that refer only to `table`. Falsy ones are skipped.
  * @param options.order `{ columns, direction, keySchema, getKey }`, as from `createTimeOrder`.
  */
-export async function queryPage(database, { select, table, conditions, order, limit, cursor }) {
-  const where = joinConditions([...conditions, cursor && matchRowsAfterCursor(order, cursor)]);
-  const rows = await queryRows(
-    database,
-    sql`${select} WHERE ${where} ORDER BY ${buildOrderBy(order)} LIMIT ${limit + 1}`,
-  );
-  const items = rows.slice(0, limit);
-  const nextCursor = rows.length > limit ? encodeCursor(order.getKey(items.at(-1))) : null;
+export async function queryPage(database, options) {
+  const { table, conditions, order, limit, cursor } = options;
+  const rows = await queryRowsAfterCursor(database, options);
+  const { items, nextCursor } = createPage(rows, limit, order.getKey);
   if (cursor) return { items, nextCursor };
 
   const totalCount = nextCursor ? await countRows(database, table, conditions) : items.length;

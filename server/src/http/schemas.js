@@ -40,12 +40,13 @@ export const scopedPageQuerySchema = pageQuerySchema.extend({
 });
 
 /** @param name The name of the schema in the OpenAPI file. */
-export function createPageSchema(name, itemSchema) {
+export function createPageSchema(name, itemSchema, extraShape = {}) {
   return z
     .object({
       items: z.array(itemSchema),
       nextCursor: z.string().nullable(),
       totalCount: countSchema.optional().meta({ description: 'On the first page only.' }),
+      ...extraShape,
     })
     .meta({ id: name });
 }
