@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { LeadDetailScreen } from '../screens/leads/LeadDetailScreen';
 import { LeadFormScreen } from '../screens/leads/LeadFormScreen';
+import { WizardScreen } from '../screens/onboarding/WizardScreen';
 import { ChangePasswordScreen } from '../screens/profile/ChangePasswordScreen';
 import { DataDeletionScreen } from '../screens/profile/DataDeletionScreen';
 import { UnsentChangesScreen } from '../screens/sync/UnsentChangesScreen';
@@ -17,6 +18,7 @@ export function RootStack() {
       <Stack.Screen name={ROUTES.tabs} component={MainTabs} />
       <Stack.Screen name={ROUTES.leadForm} component={LeadFormScreen} />
       <Stack.Screen name={ROUTES.leadDetail} component={LeadDetailScreen} />
+      <Stack.Screen name={ROUTES.wizard} component={WizardScreen} />
       <Stack.Screen name={ROUTES.unsentChanges} component={UnsentChangesScreen} />
       <Stack.Screen name={ROUTES.changePassword} component={ChangePasswordScreen} />
       <Stack.Screen name={ROUTES.dataDeletion} component={DataDeletionScreen} />

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { createDraftValuesFromLead, createEmptyDraftValues, STEPS } from '@swagat/rules';
+import { useEffect, useLayoutEffect } from 'react';
+
+import { useAccountQuery } from '../../queries/accounts';
+import { useDraftQuery } from '../../queries/drafts';
+import { useLeadQuery } from '../../queries/leads';
+import { useProductsQuery } from '../../queries/products';
+import { useNewId } from '../../queries/useQueuedMutation';
+import { RecordPlaceholder } from '../common/RecordPlaceholder';
+import { createAccountRoute, createExitAction } from './exitAction';
+
+const FORBIDDEN_ERROR = { code: 'forbidden' };
+
+/** @param lead The lead to convert, or undefined. */
+function createNewDraft(id, lead) {
+  return {
+    ...(lead ? createDraftValuesFromLead(lead) : createEmptyDraftValues()),
+    id,
+    leadId: lead?.id ?? null,
+    version: 0,
+    currentStep: STEPS.accountType,
+    isNew: true,
+  };
+}
+
+/** Returns a `{ subject, query }` for `RecordPlaceholder` unless the agent can edit the record. */
+function findObstacle(subject, query) {
+  if (!query.data) return { subject, query };
+  return query.isOwn ? null : { subject, query: { ...query, error: FORBIDDEN_ERROR } };
+}
+
+/**
+ * Finds or creates the draft that the route's parameters name, and passes it to `onLoaded`. A draft
+ * that is stored nowhere yet has `isNew`. If there already is an account, it opens that instead.
+ */
+export function DraftLoader({ leadId, draftId, onLoaded }) {
+  const navigation = useNavigation();
+  const newId = useNewId();
+  const productsQuery = useProductsQuery();
+  const leadQuery = useLeadQuery(leadId);
+  const storedDraftId = draftId ?? leadQuery.data?.draftId;
+  const draftQuery = useDraftQuery(storedDraftId);
+  // An account keeps the id of its draft, so a missing draft may have been submitted.
+  const accountQuery = useAccountQuery(draftQuery.error ? storedDraftId : undefined);
+  const accountId = leadQuery.data?.convertedAccountId ?? accountQuery.data?.id;
+
+  const obstacle =
+    (leadId && findObstacle('this lead', leadQuery)) ||
+    (storedDraftId && findObstacle('this draft', draftQuery)) ||
+    ((productsQuery.isLoading || productsQuery.error) && {
+      subject: 'the products',
+      query: productsQuery,
+    });
+  const isReady = !obstacle && !accountId;
+
+  useEffect(() => {
+    if (!accountId) return;
+    const route = createAccountRoute(accountId, { isJustSubmitted: Boolean(draftId) });
+    navigation.dispatch(createExitAction(navigation.getState(), { goneDraftId: draftId, route }));
+  }, [accountId, draftId, navigation]);
+
+  // Before the first paint, so that a draft that is on the phone opens without a skeleton.
+  useLayoutEffect(() => {
+    if (isReady) onLoaded(draftQuery.data ?? createNewDraft(newId, leadQuery.data));
+  }, [draftQuery.data, isReady, leadQuery.data, newId, onLoaded]);
+
+  const isWaiting = !obstacle || accountId || accountQuery.isLoading;
+  return <RecordPlaceholder title="Open account" {...(isWaiting ? { query: {} } : obstacle)} />;
+}

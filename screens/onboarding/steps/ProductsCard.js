@@ -1,0 +1,136 @@
+import { partitionProducts } from '@swagat/rules';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  AppText,
+  Badge,
+  Card,
+  Checkbox,
+  Field,
+  Icon,
+  IconTile,
+  Notice,
+  playSelectionHaptic,
+  RowContent,
+  Touchable,
+  useFormField,
+} from '../../../components';
+import { ACCOUNT_TYPE_LABELS, PRODUCT_CATEGORY_LABELS } from '../../../constants/labels';
+import { SIZES, SPACING } from '../../../constants/theme';
+import { formatList } from '../../../formatting';
+import { useProductNames, useProductsQuery } from '../../../queries/products';
+
+function ExcludedProductsNotice({ excludedIds, accountType }) {
+  const getProductName = useProductNames();
+  if (excludedIds.length === 0) return null;
+
+  const names = formatList(excludedIds.map(getProductName));
+  const [verb, subject] = excludedIds.length === 1 ? ['is', 'it is'] : ['are', 'they are'];
+  const typeLabel = ACCOUNT_TYPE_LABELS[accountType].label;
+  return (
+    <Notice
+      tone="warning"
+      message={`${names} ${verb} not sold with a ${typeLabel} account, so ${subject} left out.`}
+    />
+  );
+}
+
+function ProductRow({ product, isChosen, isPreferred, onChosenChange, onPreferredChange }) {
+  const category = PRODUCT_CATEGORY_LABELS[product.category];
+
+  return (
+    <View style={styles.row}>
+      <Checkbox
+        label={product.name}
+        isChecked={isChosen}
+        style={styles.checkbox}
+        onChange={onChosenChange}
+      >
+        <RowContent
+          leading={<IconTile icon={category.icon} tone={category.tone} />}
+          title={product.name}
+          subtitle={category.label}
+        />
+      </Checkbox>
+      {isChosen && (
+        <Touchable
+          role="switch"
+          aria-label={`Preferred: ${product.name}`}
+          aria-checked={isPreferred}
+          style={styles.star}
+          onPress={() => onPreferredChange(!isPreferred)}
+        >
+          {isPreferred ? (
+            <Badge label="Preferred" icon="star" tone="warning" />
+          ) : (
+            <Icon name="star" size={20} />
+          )}
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+/** Excluded products stay in the form's value, so that they return with their account type. */
+export function ProductsCard({ form }) {
+  const { products } = useProductsQuery();
+  const { containerRef, ...chosen } = useFormField({ form, name: 'products' });
+  const preferred = useFormField({ form, name: 'preferredProduct' });
+  const accountType = form.getValues('accountType');
+  const soldProducts = products.filter(({ accountTypes }) => accountTypes.includes(accountType));
+  const { includedIds, excludedIds } = partitionProducts(chosen.value, accountType, products);
+  const canPrefer = includedIds.length > 0 && !includedIds.includes(preferred.value);
+
+  function setChosen(productId, isChosen) {
+    playSelectionHaptic();
+    const otherIds = chosen.value.filter((id) => id !== productId);
+    chosen.onChange(isChosen ? [...otherIds, productId] : otherIds);
+    // A merged conflict can also leave a preferred product that is not chosen.
+    if (!otherIds.includes(preferred.value)) preferred.onChange(null);
+  }
+
+  function setPreferred(productId, isPreferred) {
+    playSelectionHaptic();
+    preferred.onChange(isPreferred ? productId : null);
+  }
+
+  return (
+    <>
+      <ExcludedProductsNotice excludedIds={excludedIds} accountType={accountType} />
+      <Card title="Products" caption={includedIds.length > 0 && `${includedIds.length} chosen`}>
+        <Field
+          ref={containerRef}
+          error={chosen.error ?? preferred.error}
+          helperText={canPrefer && 'Tap a star to mark the preferred product.'}
+        >
+          {soldProducts.map((product) => (
+            <ProductRow
+              key={product.id}
+              product={product}
+              isChosen={includedIds.includes(product.id)}
+              isPreferred={product.id === preferred.value}
+              onChosenChange={(isChosen) => setChosen(product.id, isChosen)}
+              onPreferredChange={(isPreferred) => setPreferred(product.id, isPreferred)}
+            />
+          ))}
+          {soldProducts.length === 0 && (
+            <AppText variant="caption">
+              No products are sold with this account type yet. Ask your supervisor.
+            </AppText>
+          )}
+        </Field>
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  checkbox: { flex: 1, paddingVertical: 2 },
+  star: {
+    minWidth: SIZES.touchTarget,
+    minHeight: SIZES.touchTarget,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
+});
