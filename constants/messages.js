@@ -57,6 +57,7 @@ const ERROR_MESSAGES = {
   follow_up_already_done: 'This follow-up is already marked done.',
   kit_already_issued: 'Kit already issued',
   kit_void: 'This kit is void. Choose another kit.',
+  kit_not_found: 'This is not one of your kits. Check the number, or choose from your list.',
   kyc_not_verified: 'KYC is not verified yet. Complete KYC before issuing a kit.',
   account_already_has_kit: 'This account already has a kit.',
 };

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { useDueCount } from '../queries/pendingItems';
+import { AccountsScreen } from '../screens/accounts/AccountsScreen';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { PendingScreen } from '../screens/pending/PendingScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
@@ -35,8 +36,8 @@ export function MainTabs() {
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={getScreenOptions}>
       <Tab.Screen name={ROUTES.dashboard} component={DashboardScreen} />
-
       <Tab.Screen name={ROUTES.leads} component={LeadsScreen} />
+      <Tab.Screen name={ROUTES.accounts} component={AccountsScreen} />
       <Tab.Screen name={ROUTES.pending} component={PendingScreen} />
       <Tab.Screen name={ROUTES.profile} component={ProfileScreen} />
     </Tab.Navigator>

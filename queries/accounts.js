@@ -27,9 +27,11 @@ export function useAccountQuery(id) {
 }
 
 /**
- * A queued mutation that takes the `values` of `validateCustomer`.
+ * A queued mutation that takes `{ customer }`, the `values` of `validateCustomer`.
  * @param account The account as the form opened with it.
  */
 export function useUpdateIdentityMutation(account) {
-  return useQueuedMutation((customer) => COMMAND_TYPES.updateIdentity.create(account, customer));
+  return useQueuedMutation(({ customer }) =>
+    COMMAND_TYPES.updateIdentity.create(account, customer),
+  );
 }
