@@ -47,6 +47,13 @@ CREATE TABLE sessions (
 CREATE INDEX sessions_agent_idx ON sessions (agent_id);
 CREATE INDEX sessions_expiry_idx ON sessions (expires_at);
 
+-- Counters of wrong passwords, in the layout of rate-limiter-flexible. expire is in Unix ms.
+CREATE TABLE rate_limits (
+  key varchar(255) COLLATE "C" PRIMARY KEY,
+  points integer NOT NULL DEFAULT 0,
+  expire bigint
+);
+
 CREATE TABLE deletion_requests (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   agent_id uuid NOT NULL REFERENCES agents,

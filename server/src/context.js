@@ -1,6 +1,6 @@
 import { createKeyring } from './encryption/keyring.js';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
+export const DAY_MS = 24 * 60 * 60 * 1000;
 
 export const DEFAULT_CONFIG = {
   timeZone: 'Asia/Kolkata',
@@ -12,6 +12,8 @@ export const DEFAULT_CONFIG = {
   /** The age at which an attempt without a result expires. */
   kycAttemptLifetimeMs: DAY_MS,
   jobPollIntervalMs: 2_000,
+  /** Addresses whose X-Forwarded-* headers count. When set, a request must have come over TLS. */
+  trustedProxies: undefined,
   /** Of event streams. Their sessions are checked at the same interval. */
   heartbeatIntervalMs: 20_000,
   /** In one process. A further event stream replaces the agent's oldest. */

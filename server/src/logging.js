@@ -18,15 +18,16 @@ export function createLogger({ level = 'info', destination } = {}) {
   return pino({ level, serializers: { err: serializeError } }, destination);
 }
 
-/** Logs one line per request, without its headers, query string or body. */
+/** Logs one line per request, with its route's template in place of anything that a client typed. */
 export function createRequestLogger(logger) {
   return pinoHttp({
     logger,
     wrapSerializers: false,
     serializers: {
       err: serializeError,
-      req: ({ id, method, path }) => ({ id, method, path }),
-      res: ({ statusCode, locals }) => ({
+      req: ({ id, method }) => ({ id, method }),
+      res: ({ req, statusCode, locals }) => ({
+        route: req.route?.path,
         statusCode,
         agentId: locals.caller?.id,
         errorCode: locals.errorCode,

@@ -1,9 +1,11 @@
-import { run as runWorker } from 'graphile-worker';
+import { parseCronItems, run as runWorker } from 'graphile-worker';
+import { PURGE_TASK_NAME, purgeExpiredRows } from './auth/purge.js';
 import { retryAttempt } from './kyc/attempts.js';
 import { RETRY_TASK_NAME } from './kyc/queries.js';
 import { createWorkerLogger } from './logging.js';
 
 const JOB_CONCURRENCY = 4;
+const HOURLY = '0 * * * *';
 
 /** Starts running background jobs. Returns graphile-worker's runner, which has `stop()`. */
 export function startWorker(context) {
@@ -13,9 +15,10 @@ export function startWorker(context) {
     concurrency: JOB_CONCURRENCY,
     pollInterval: context.config.jobPollIntervalMs,
     noHandleSignals: true,
-    parsedCronItems: [],
+    parsedCronItems: parseCronItems([{ task: PURGE_TASK_NAME, match: HOURLY }]),
     taskList: {
       [RETRY_TASK_NAME]: ({ attemptId }) => retryAttempt(context, attemptId),
+      [PURGE_TASK_NAME]: () => purgeExpiredRows(context),
     },
   });
 }

@@ -2,8 +2,8 @@ import { parseEmail } from '@swagat/rules';
 import { findBranch } from '../branches/queries.js';
 import { ApiError } from '../errors.js';
 import { executeWrite } from '../records/write.js';
-import { verifyPassword } from './passwords.js';
 import { deleteSession, findAgentByEmail, insertSession } from './queries.js';
+import { listSignInCounters, verifyPasswordWithinLimits } from './rate-limits.js';
 import { generateToken, hashToken } from './tokens.js';
 
 /** Returns `{ agent, branch, timeZone }`. */
@@ -21,11 +21,12 @@ export function describeSessionChange(agent) {
   return { resource: 'sessions', id: agent.id, agentId: agent.id, branchId: agent.branchId };
 }
 
-export async function signIn(context, { body }) {
+export async function signIn(context, { body, response }) {
   const { value: email } = parseEmail(body.email);
   const agent = email && (await findAgentByEmail(context.pool, email));
   const passwordHash = agent?.passwordHash;
-  if (!(await verifyPassword(passwordHash, body.password))) {
+  const counters = listSignInCounters(context, email, response.req.ip);
+  if (!(await verifyPasswordWithinLimits(context, counters, passwordHash, body.password))) {
     throw new ApiError('invalid_credentials');
   }
 

@@ -1,3 +1,5 @@
+import { readdir } from 'node:fs/promises';
+import { basename } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { runMigrations as runWorkerMigrations } from 'graphile-worker';
 import { runner as runSqlMigrations } from 'node-pg-migrate';
@@ -26,4 +28,16 @@ export async function migrateDatabase({ pool, logger }) {
   } finally {
     client.release();
   }
+}
+
+/** Returns the names of the migrations that the database lacks. */
+export async function listPendingMigrations(pool) {
+  const { rows: tables } = await pool.query("SELECT to_regclass('migrations') AS name");
+  const { rows } = tables[0].name ? await pool.query('SELECT name FROM migrations') : { rows: [] };
+  const appliedNames = new Set(rows.map(({ name }) => name));
+  const fileNames = await readdir(MIGRATIONS_DIRECTORY);
+  return fileNames
+    .filter((fileName) => fileName.endsWith('.sql'))
+    .map((fileName) => basename(fileName, '.sql'))
+    .filter((name) => !appliedNames.has(name));
 }

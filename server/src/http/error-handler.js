@@ -21,5 +21,6 @@ export function handleError(error, request, response, next) {
   // pino-http adds response.err to the request's log line.
   if (apiError.status >= 500) response.err = error;
   if (apiError.status === 401) response.set('WWW-Authenticate', 'Bearer');
+  if (apiError.status === 429) response.set('Retry-After', String(apiError.retryAfterSeconds));
   response.status(apiError.status).json(apiError);
 }
