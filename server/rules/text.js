@@ -2,6 +2,7 @@ const DECIMAL_DIGIT = /\p{Nd}/u;
 const DECIMAL_DIGITS = /\p{Nd}/gu;
 // Phones add these to copied text. The zero-width joiners are excluded: Indic scripts need them.
 const INVISIBLE_MARKS = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
+const ONLY_JOINERS = /^(?:\s|\u200c|\u200d)*$/;
 const SPACES_AND_HYPHENS = /[\s\u2010-\u2015\u2212-]/g;
 // Control characters other than tab and line breaks, and lone surrogates.
 const UNSTORABLE_CHARACTER = /(?![\t\n\r])\p{Cc}|[\ud800-\udfff]/u;
@@ -18,9 +19,10 @@ export function convertDigitsToAscii(text) {
   return text.replace(DECIMAL_DIGITS, getDigitValue);
 }
 
-/** Returns `text` trimmed, in NFC and without invisible marks; '' for null or undefined. */
+/** Returns `text` trimmed, in NFC and without invisible marks; '' if nothing visible is left. */
 export function normalizeText(text) {
-  return (text ?? '').replace(INVISIBLE_MARKS, '').normalize('NFC').trim();
+  const normalizedText = (text ?? '').replace(INVISIBLE_MARKS, '').normalize('NFC').trim();
+  return ONLY_JOINERS.test(normalizedText) ? '' : normalizedText;
 }
 
 /** As `normalizeText`, with each run of white space replaced by one space. */
