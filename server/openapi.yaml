@@ -552,12 +552,15 @@ components:
       properties:
         fullName:
           type: string
+          maxLength: 5000
         mobile:
           type: string
+          maxLength: 5000
         email:
           type:
             - string
             - 'null'
+          maxLength: 5000
         source:
           type: string
           enum:
@@ -583,6 +586,7 @@ components:
           type:
             - string
             - 'null'
+          maxLength: 5000
         id:
           type: string
           format: uuid
@@ -595,12 +599,15 @@ components:
       properties:
         fullName:
           type: string
+          maxLength: 5000
         mobile:
           type: string
+          maxLength: 5000
         email:
           type:
             - string
             - 'null'
+          maxLength: 5000
         source:
           type: string
           enum:
@@ -626,6 +633,7 @@ components:
           type:
             - string
             - 'null'
+          maxLength: 5000
         version:
           type: integer
           minimum: 0
@@ -665,6 +673,7 @@ components:
           type:
             - string
             - 'null'
+          maxLength: 5000
       required:
         - to
     MobileLookupResult:
@@ -700,6 +709,7 @@ components:
       properties:
         mobile:
           type: string
+          maxLength: 5000
       required:
         - mobile
     DraftPage:
@@ -1470,16 +1480,21 @@ components:
           properties:
             fullName:
               type: string
+              maxLength: 5000
             dob:
               type: string
+              maxLength: 5000
             mobile:
               type: string
+              maxLength: 5000
             email:
               type:
                 - string
                 - 'null'
+              maxLength: 5000
             address:
               type: string
+              maxLength: 5000
             idType:
               type: string
               enum:
@@ -1488,6 +1503,7 @@ components:
                 - tax_id
             idNumber:
               type: string
+              maxLength: 5000
       required:
         - version
         - customer
@@ -1521,6 +1537,7 @@ components:
           type:
             - string
             - 'null'
+          maxLength: 5000
           description: Replaces the stored ID number.
         photoBase64:
           type:

@@ -2,6 +2,7 @@ import { ACCOUNT_STATUSES, ACCOUNT_TYPES, ID_TYPES, INCOME_BANDS, STEPS } from '
 import { z } from 'zod';
 import {
   createPageSchema,
+  fieldTextSchema,
   idSchema,
   periodSchema,
   productIdSchema,
@@ -95,13 +96,13 @@ export const accountUpdateSchema = z
     version: versionSchema,
     customer: z
       .object({
-        fullName: z.string(),
-        dob: z.string(),
-        mobile: z.string(),
-        email: z.string().nullable(),
-        address: z.string(),
+        fullName: fieldTextSchema,
+        dob: fieldTextSchema,
+        mobile: fieldTextSchema,
+        email: fieldTextSchema.nullable(),
+        address: fieldTextSchema,
         idType: idTypeSchema,
-        idNumber: z.string(),
+        idNumber: fieldTextSchema,
       })
       .partial(),
   })

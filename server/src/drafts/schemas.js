@@ -1,4 +1,4 @@
-import { DRAFT_TEXT_MAX_LENGTH, STEPS } from '@swagat/rules';
+import { STEPS } from '@swagat/rules';
 import { z } from 'zod';
 import {
   accountSchema,
@@ -10,16 +10,16 @@ import {
 } from '../accounts/schemas.js';
 import {
   createPageSchema,
+  fieldTextSchema,
   idSchema,
   productIdSchema,
   productIdsSchema,
-  textSchema,
   versionSchema,
 } from '../http/schemas.js';
 import { leadDetailSchema } from '../leads/schemas.js';
 
 const stepSchema = z.int().min(STEPS.accountType).max(STEPS.review);
-const typedTextSchema = textSchema.max(DRAFT_TEXT_MAX_LENGTH).nullish();
+const typedTextSchema = fieldTextSchema.nullish();
 
 function createTextShape(fields, schema) {
   return Object.fromEntries(fields.map((field) => [field, schema]));

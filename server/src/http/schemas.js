@@ -1,5 +1,11 @@
 // Request schemas check types. Field rules, such as the length of a name, are in @swagat/rules.
-import { PERIODS, PRODUCT_MAX_COUNT, SCOPES, SEARCH_MAX_LENGTH } from '@swagat/rules';
+import {
+  DRAFT_TEXT_MAX_LENGTH,
+  PERIODS,
+  PRODUCT_MAX_COUNT,
+  SCOPES,
+  SEARCH_MAX_LENGTH,
+} from '@swagat/rules';
 import { z } from 'zod';
 import { ERROR_CATALOGUE } from '../errors.js';
 
@@ -19,6 +25,9 @@ export const periodSchema = z.enum(PERIODS).meta({ id: 'Period' });
 export const textSchema = z
   .string()
   .refine((text) => text.isWellFormed() && !text.includes('\0'), 'invalid_characters');
+
+/** A field as typed. The bound keeps oversized text from the rules, which apply the exact limits. */
+export const fieldTextSchema = textSchema.max(DRAFT_TEXT_MAX_LENGTH);
 
 export const productIdSchema = textSchema.min(1).max(PRODUCT_ID_MAX_LENGTH);
 export const productIdsSchema = z.array(productIdSchema).max(PRODUCT_MAX_COUNT);

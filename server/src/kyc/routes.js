@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { accountSchema } from '../accounts/schemas.js';
 import { defineRoute } from '../http/route.js';
-import { idParamsSchema, versionSchema } from '../http/schemas.js';
+import { fieldTextSchema, idParamsSchema, versionSchema } from '../http/schemas.js';
 import { PHOTO_MAX_BYTES, PHOTO_MAX_PIXELS } from './photo.js';
 import { requestVerification } from './service.js';
 
@@ -11,7 +11,7 @@ const BODY_LIMIT_BYTES = PHOTO_MAX_BYTES * 1.5;
 const kycRequestSchema = z
   .object({
     version: versionSchema,
-    idNumber: z.string().nullish().meta({ description: 'Replaces the stored ID number.' }),
+    idNumber: fieldTextSchema.nullish().meta({ description: 'Replaces the stored ID number.' }),
     photoBase64: z
       .string()
       .nullish()

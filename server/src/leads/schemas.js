@@ -2,6 +2,7 @@ import { LEAD_PRIORITIES, LEAD_SOURCES, LEAD_STATUSES } from '@swagat/rules';
 import { z } from 'zod';
 import {
   createPageSchema,
+  fieldTextSchema,
   idSchema,
   periodSchema,
   productIdsSchema,
@@ -66,13 +67,13 @@ export const leadQuerySchema = scopedPageQuerySchema.extend({
 });
 
 const leadValuesSchema = z.object({
-  fullName: z.string(),
-  mobile: z.string(),
-  email: z.string().nullish(),
+  fullName: fieldTextSchema,
+  mobile: fieldTextSchema,
+  email: fieldTextSchema.nullish(),
   source: sourceSchema.optional(),
   priority: prioritySchema.optional(),
   productInterest: productIdsSchema.optional(),
-  notes: z.string().nullish(),
+  notes: fieldTextSchema.nullish(),
 });
 
 export const leadCreationSchema = leadValuesSchema
@@ -85,5 +86,5 @@ export const leadUpdateSchema = leadValuesSchema
   .meta({ id: 'LeadUpdate' });
 
 export const statusChangeSchema = z
-  .object({ to: statusSchema, note: z.string().nullish() })
+  .object({ to: statusSchema, note: fieldTextSchema.nullish() })
   .meta({ id: 'LeadStatusChange' });

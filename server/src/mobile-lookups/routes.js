@@ -2,7 +2,7 @@ import { combineResults, parseMobile } from '@swagat/rules';
 import { z } from 'zod';
 import { requireValidValues } from '../errors.js';
 import { defineRoute } from '../http/route.js';
-import { idSchema } from '../http/schemas.js';
+import { fieldTextSchema, idSchema } from '../http/schemas.js';
 import { listMobileHolders } from './queries.js';
 
 const MATCH_MAX_COUNT = 5;
@@ -37,7 +37,7 @@ export const mobileLookupRoutes = [
     tag: 'Leads',
     summary: "Find the caller's records with a mobile, and whether a colleague has one",
     description: 'A read. POST keeps the number out of URLs.',
-    body: z.object({ mobile: z.string() }).meta({ id: 'MobileLookup' }),
+    body: z.object({ mobile: fieldTextSchema }).meta({ id: 'MobileLookup' }),
     responses: { 200: lookupResultSchema },
     handle: lookUpMobile,
   }),
