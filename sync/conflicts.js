@@ -110,8 +110,9 @@ export async function detachDraft({ queue, createId }, command) {
 }
 
 /** Queues a Submit that was refused with `lead_lost` again, with 'reopen' or 'detach'. */
-export function resubmitDraft({ queue }, command, leadAction) {
-  return queue.rewrite([command.id], ({ payload }) => ({ payload: { ...payload, leadAction } }));
+export async function resubmitDraft({ queue }, command, leadAction) {
+  await queue.rewrite([command.id], ({ payload }) => ({ payload: { ...payload, leadAction } }));
+  await queue.release([command.id]);
 }
 
 /** Removes the command and its dependents. */
