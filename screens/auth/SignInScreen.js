@@ -23,6 +23,8 @@ import { useSession } from '../../context/SessionContext';
 
 const CARD_OVERLAP = 44;
 const BRAND_HEIGHT_RATIO = 0.34;
+// On a shorter screen, the logo sits beside the name so that the button stays in view.
+const TALL_SCREEN_MIN_HEIGHT = 760;
 
 function validateCredentials({ email, password }) {
   return combineResults({
@@ -88,16 +90,20 @@ export function SignInScreen() {
 
 function BrandHeader() {
   const { height } = useWindowDimensions();
+  const isTall = height >= TALL_SCREEN_MIN_HEIGHT;
+  const layout = isTall ? { minHeight: height * BRAND_HEIGHT_RATIO } : styles.compactBrand;
 
   return (
     <ScreenHeader overlap={CARD_OVERLAP}>
-      <View style={[styles.brand, { minHeight: height * BRAND_HEIGHT_RATIO }]}>
-        <Logo size={72} />
-        <View>
-          <AppText role="heading" variant="display" color={COLORS.onHeader}>
+      <View style={[styles.brand, layout]}>
+        <Logo size={isTall ? 72 : 56} />
+        <View style={styles.name}>
+          <AppText role="heading" variant={isTall ? 'display' : 'title'} color={COLORS.onHeader}>
             Swagat
           </AppText>
-          <AppText color={COLORS.onHeaderSecondary}>From first hello to an active account.</AppText>
+          <AppText variant={isTall ? 'body' : 'caption'} color={COLORS.onHeaderSecondary}>
+            From first hello to an active account.
+          </AppText>
         </View>
       </View>
     </ScreenHeader>
@@ -106,7 +112,7 @@ function BrandHeader() {
 
 function SignInNotice({ error, hasExpired }) {
   if (isConnectionError(error)) {
-    const message = 'Signing in needs mobile data or Wi-Fi.';
+    const message = 'Signing in needs the internet.';
     return <Notice tone="warning" icon="wifi-off" title="No connection" message={message} />;
   }
   if (error) return <Notice tone="danger" message={getErrorMessage(error)} />;
@@ -116,5 +122,12 @@ function SignInNotice({ error, hasExpired }) {
 
 const styles = StyleSheet.create({
   brand: { justifyContent: 'center', gap: SPACING.md, paddingHorizontal: SPACING.sm },
+  compactBrand: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    paddingHorizontal: 0,
+  },
+  name: { flexShrink: 1 },
   card: { gap: SPACING.lg, padding: SPACING.xl },
 });

@@ -12,7 +12,7 @@ function describeOfflineState({ unsentCount, updatedAt, timeZone }) {
     const subject = `${formatPlural(unsentCount, 'change')} ${unsentCount === 1 ? 'is' : 'are'}`;
     sentences.push(`${subject} safe on this phone and will be sent later.`);
   }
-  if (updatedAt) sentences.push(`Last updated: ${formatDateTime(updatedAt, timeZone)}.`);
+  if (updatedAt) sentences.push(`Updated: ${formatDateTime(updatedAt, timeZone)}.`);
   return sentences.join(' ');
 }
 

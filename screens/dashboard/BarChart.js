@@ -23,7 +23,7 @@ export function BarChart({ bars }) {
       aria-label={`${label}: ${formatCount(count)}`}
       style={styles.row}
     >
-      <AppText variant="captionStrong" numberOfLines={2} style={styles.label}>
+      <AppText variant="captionStrong" style={styles.label}>
         {label}
       </AppText>
       <View style={styles.track}>

@@ -69,7 +69,7 @@ export function DashboardScreen({ navigation }) {
             {error ? (
               <Notice
                 tone="warning"
-                message={`Couldn't refresh. Last updated: ${formatDateTime(updatedAt, timeZone)}.`}
+                message={`Couldn't refresh. Updated: ${formatDateTime(updatedAt, timeZone)}.`}
                 action={{ title: 'Retry', trailingIcon: 'refresh-cw', onPress: refresh }}
               />
             ) : (

@@ -94,7 +94,7 @@ test('the last figures show after an offline restart, with their time', async ()
   await app.restart();
 
   expect(await screen.findByRole('button', { name: 'Accounts created: 1' })).toBeOnTheScreen();
-  expect(screen.getByText(/^No connection\. Last updated: /)).toBeOnTheScreen();
+  expect(screen.getByText(/^No connection\. Updated: /)).toBeOnTheScreen();
 });
 
 test('an agent has no scope toggle', async () => {
