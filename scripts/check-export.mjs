@@ -18,14 +18,20 @@ const EXPECTED_FONTS = [
 const DEVELOPMENT_SOURCE_PATTERN = /^\/?(dev|test|e2e|server\/(?!rules\/))\b/;
 const LARGEST_PACKAGE_COUNT = 8;
 
-const outputDirectory = mkdtempSync(path.join(tmpdir(), 'swagat-export-'));
+const workDirectory = mkdtempSync(path.join(tmpdir(), 'swagat-export-'));
+const outputDirectory = path.join(workDirectory, 'dist');
 const readJson = (file) => JSON.parse(readFileSync(path.join(outputDirectory, file), 'utf8'));
 
 function exportBundles() {
   const options = ['--source-maps', '--dump-assetmap', '--output-dir', outputDirectory];
   const platformOptions = PLATFORMS.flatMap((platform) => ['--platform', platform]);
   execFileSync('npx', ['expo', 'export', ...options, ...platformOptions], {
-    env: { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_URL: 'https://swagat.bank.example' },
+    // Metro caches inlined settings under TMPDIR, and a real build must not reuse this address.
+    env: {
+      ...EXPO_ENVIRONMENT,
+      EXPO_PUBLIC_API_URL: 'https://swagat.bank.example',
+      TMPDIR: workDirectory,
+    },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
 }
@@ -75,5 +81,5 @@ try {
   PLATFORMS.forEach(checkBundle);
   checkFonts();
 } finally {
-  rmSync(outputDirectory, { recursive: true });
+  rmSync(workDirectory, { recursive: true });
 }

@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { createApplicationValues, startFakeServer } from '.';
+import { DOCUMENTED_ROUTES } from './contract';
+import { EVENTS_ROUTE } from './dispatch';
+import { ROUTES } from './routes';
 
 async function startSignedIn() {
   const server = await startFakeServer();
@@ -20,6 +23,10 @@ const createLeadBody = () => ({ id: randomUUID(), fullName: 'Kavya', mobile: '90
 
 // The server compares each exchange below with openapi.yaml, and fails the test on a difference.
 describe('matches the OpenAPI file', () => {
+  test('in its list of routes', () => {
+    expect([...Object.keys(ROUTES), EVENTS_ROUTE].sort()).toEqual([...DOCUMENTED_ROUTES].sort());
+  });
+
   test('on every read', async () => {
     const { server, sendRequest } = await startSignedIn();
     server.store.update('agents', server.agent.id, { role: 'supervisor' });
