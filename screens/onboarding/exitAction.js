@@ -14,7 +14,7 @@ export function createAccountRoute(accountId, { isJustSubmitted }) {
 export function createExitAction(state, { goneDraftId, route }) {
   const keptRoutes = state.routes
     .slice(0, -1)
-    .filter(({ params }) => !goneDraftId || params?.draftId !== goneDraftId);
+    .filter(({ params }) => !goneDraftId || (params?.draftId ?? params?.accountId) !== goneDraftId);
   const routes = route ? [...keptRoutes, route] : keptRoutes;
   return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
 }
