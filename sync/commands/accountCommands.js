@@ -32,6 +32,8 @@ export const updateIdentity = {
 
 export const runKyc = {
   resource: 'accounts',
+  // A second Verify replaces a request that is still waiting behind a refused change.
+  isMergeable: true,
   returnsCurrentVersion: true,
   /**
    * @param {string} [options.idNumber] Replaces the stored ID number.
