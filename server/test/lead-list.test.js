@@ -84,8 +84,8 @@ for (const search of ['ANYA r', '0001', '+91 90000-12345']) {
   });
 }
 
-for (const search of ['%', '_', '\\']) {
-  test(`"${search}" is an ordinary character in a search`, async () => {
+for (const search of ['%', '_', '\\', 'ana%', 'ana_', 'ana\\']) {
+  test(`the search "${search}" has no wildcard or escape character`, async () => {
     const { client, ids } = await signInWithLeads({ fullName: `Rao ${search} Sons` }, {});
     assert.deepEqual(getItemIds(await client.get('/leads', { search })), [ids[0]]);
   });

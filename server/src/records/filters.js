@@ -1,17 +1,23 @@
 import { getPeriodRange, parseSearch } from '@swagat/rules';
 import { raw, sql } from '../database/sql.js';
 
-function createContainsPattern(text) {
-  return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+const TRIGRAM = /[\p{L}\p{N}]{3}/u;
+
+function matchSubstring(column, text) {
+  // For a LIKE pattern without a trigram, PostgreSQL may read the whole trigram index. strpos
+  // cannot use that index, so only the rows in scope are read.
+  if (!TRIGRAM.test(text)) return sql`strpos(${raw(column)}, ${text}) > 0`;
+  const pattern = `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+  return sql`${raw(column)} LIKE ${pattern}`;
 }
 
 /** The SQL form of `matchesSearch` in @swagat/rules. Returns null for blank `searchText`. */
 export function matchSearch(table, searchText) {
   const search = parseSearch(searchText);
   if (!search) return null;
-  const matchesName = sql`${raw(table)}.search_name LIKE ${createContainsPattern(search.nameText)}`;
+  const matchesName = matchSubstring(`${table}.search_name`, search.nameText);
   if (!search.digits) return matchesName;
-  return sql`(${matchesName} OR ${raw(table)}.mobile LIKE ${createContainsPattern(search.digits)})`;
+  return sql`(${matchesName} OR ${matchSubstring(`${table}.mobile`, search.digits)})`;
 }
 
 /** Returns the current `period` in the bank's time zone, or undefined without a `period`. */
