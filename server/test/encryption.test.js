@@ -17,7 +17,7 @@ const { agent, client } = await server.signIn();
 
 /** Asserts that no table holds `secret`, either as text or as the bytes of a bytea value. */
 async function assertNotStored(secret) {
-  const dump = JSON.stringify(await dumpTables(server.pool));
+  const dump = JSON.stringify(await dumpTables(server.pool, ['public', 'graphile_worker']));
   const encodings = ['utf8', 'hex', 'base64'].map((name) => Buffer.from(secret).toString(name));
   assert.deepEqual(
     encodings.filter((text) => dump.includes(text)),

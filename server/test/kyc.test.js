@@ -109,6 +109,14 @@ test('a closed attempt records the agent and that it had a photo, but not the ph
   );
 });
 
+test('a closed attempt leaves no scheduled job', async () => {
+  const account = await createAccount();
+  await requestKyc(account);
+  const [{ id }] = await listAttempts(account);
+  const statement = 'SELECT id FROM graphile_worker.jobs WHERE key = $1';
+  assert.deepEqual(await server.queryRows(statement, [id]), []);
+});
+
 test('the verifier receives an upright JPEG without EXIF data', async () => {
   const upload = await createImage(320, 200).withMetadata({ orientation: 6 }).jpeg().toBuffer();
   await requestKyc(await createAccount('EXIF0001'), { photoBase64: upload.toString('base64') });

@@ -1,11 +1,9 @@
-/**
- * Returns the rows of every table, including the job queue's, as one text by table name. `bytea`
- * values are in hexadecimal.
- */
-export async function dumpTables(pool) {
+/** Returns the rows of every table of `schemas`, as one text by table name. `bytea` is in hex. */
+export async function dumpTables(pool, schemas = ['public']) {
   const { rows: tables } = await pool.query(
     `SELECT format('%I.%I', schemaname, tablename) AS name FROM pg_tables
-     WHERE schemaname IN ('public', 'graphile_worker')`,
+     WHERE schemaname = ANY ($1)`,
+    [schemas],
   );
   const textsByTable = {};
   for (const { name } of tables) {
