@@ -1711,6 +1711,7 @@ components:
           type:
             - string
             - 'null'
+          maxLength: 5000
         id:
           type: string
           format: uuid
@@ -1806,6 +1807,7 @@ components:
           type:
             - string
             - 'null'
+          maxLength: 5000
         version:
           type: integer
           minimum: 0
@@ -1816,6 +1818,7 @@ components:
             - true
         outcome:
           type: string
+          maxLength: 5000
           description: Required with done.
         next:
           type:
@@ -1830,6 +1833,7 @@ components:
               type:
                 - string
                 - 'null'
+              maxLength: 5000
             id:
               type: string
               format: uuid

@@ -1,8 +1,9 @@
 import { validatePasswordChange } from '@swagat/rules';
 import { createValidationError, requireValidValues } from '../errors.js';
 import { executeWrite } from '../records/write.js';
-import { hashPassword, verifyPassword } from './passwords.js';
+import { hashPassword } from './passwords.js';
 import { deleteOtherSessions, findAgentByEmail, replacePasswordHash } from './queries.js';
+import { listPasswordChangeCounters, verifyPasswordWithinLimits } from './rate-limits.js';
 import { describeSessionChange } from './service.js';
 
 function createIncorrectPasswordError() {
@@ -13,7 +14,14 @@ export async function changePassword(context, request) {
   const { caller, body } = request;
   const { currentPassword, newPassword } = requireValidValues(validatePasswordChange(body));
   const currentHash = (await findAgentByEmail(context.pool, caller.email))?.passwordHash;
-  if (!(await verifyPassword(currentHash, currentPassword))) throw createIncorrectPasswordError();
+  const counters = listPasswordChangeCounters(context, caller.email);
+  const isCorrect = await verifyPasswordWithinLimits(
+    context,
+    counters,
+    currentHash,
+    currentPassword,
+  );
+  if (!isCorrect) throw createIncorrectPasswordError();
 
   // Hashing is slow, so it precedes the transaction.
   const newHash = await hashPassword(newPassword);

@@ -2,6 +2,7 @@ import { FOLLOW_UP_TARGET_TYPES } from '@swagat/rules';
 import { z } from 'zod';
 import {
   createPageSchema,
+  fieldTextSchema,
   idSchema,
   scopedPageQuerySchema,
   timestampSchema,
@@ -41,7 +42,7 @@ export const followUpQuerySchema = scopedPageQuerySchema.extend({
 
 const followUpValuesSchema = z.object({
   dueAt: z.iso.datetime({ offset: true }).meta({ description: 'May be in the past.' }),
-  note: z.string().nullish(),
+  note: fieldTextSchema.nullish(),
 });
 
 export const followUpCreationSchema = followUpValuesSchema
@@ -53,7 +54,7 @@ export const followUpUpdateSchema = followUpValuesSchema
   .extend({
     version: versionSchema,
     done: z.literal(true).optional(),
-    outcome: z.string().optional().meta({ description: 'Required with done.' }),
+    outcome: fieldTextSchema.optional().meta({ description: 'Required with done.' }),
     next: followUpValuesSchema
       .extend({ id: idSchema })
       .nullish()
