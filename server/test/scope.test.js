@@ -4,27 +4,26 @@ import { test } from 'node:test';
 import { routes } from '../src/routes.js';
 import { dumpTables } from './support/database-dump.js';
 import { assertError, getItemIds, setUpServer } from './support/index.js';
-import { createLeadFollowUp, prepareWrite, RECORD_WRITES } from './support/write-requests.js';
+import { prepareWrite, RECORD_WRITES } from './support/write-requests.js';
 
 const server = await setUpServer();
 const { factories } = server;
-
-const createFollowUp = (owner) => createLeadFollowUp(factories, owner);
 
 const RECORD_READS = {
   '/leads/{id}': factories.createLead,
   '/leads/{id}/status-events': factories.createLead,
   '/drafts/{id}': factories.createDraft,
   '/accounts/{id}': factories.createAccount,
-  '/follow-ups/{id}': createFollowUp,
+  '/follow-ups/{id}': factories.createLeadFollowUp,
 };
 
 const SCOPED_LISTS = {
   '/leads': factories.createLead,
   '/drafts': factories.createDraft,
   '/accounts': factories.createAccount,
-  '/follow-ups': createFollowUp,
+  '/follow-ups': factories.createLeadFollowUp,
   '/pending-items': factories.createAccount,
+  '/pending-items?kind=follow_up': factories.createLeadFollowUp,
 };
 
 async function createStaff() {

@@ -11,7 +11,8 @@ export { createApplicationValues } from './application-values.js';
  *   createBranch(), createProduct(product), createAgent({ branchId, role, ... }),
  *   createLead(agent, { status, createdAt, ... }), createDraft(agent, { leadId, customer, ... }),
  *   createAccount(agent, { status, leadId, submittedAt, activatedAt, customer, ... }),
- *   createKit(agent, { kitNumber, status }), createFollowUp(agent, { leadId, dueAt, doneAt, ... })
+ *   createKit(agent, { kitNumber, status }), createFollowUp(agent, { leadId, dueAt, doneAt, ... }),
+ *   createLeadFollowUp(agent, { dueAt, doneAt, ... })
  *
  * @param context `{ database, keyring, clock }`
  */

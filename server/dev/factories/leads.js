@@ -55,3 +55,9 @@ export async function createFollowUp({ database, clock }, agent, overrides) {
   });
   return followUp;
 }
+
+/** Creates a follow-up on a new lead. */
+export async function createLeadFollowUp(context, agent, overrides) {
+  const { id: leadId } = await createLead(context, agent);
+  return createFollowUp(context, agent, { leadId, ...overrides });
+}

@@ -1,9 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createLeadBody } from './payloads.js';
-
-export async function createLeadFollowUp(factories, owner) {
-  return factories.createFollowUp(owner, { leadId: (await factories.createLead(owner)).id });
-}
+import { createCompletionBody, createFollowUpBody, createLeadBody } from './payloads.js';
 
 /**
  * For each write to an existing record, a function `(factories, owner, caller)` that creates a
@@ -49,24 +45,31 @@ export const RECORD_WRITES = {
     path: `/instakits/${(await factories.createKit(caller)).id}/issue`,
     body: { accountId: (await factories.createAccount(owner, { status: 'kyc_verified' })).id },
   }),
-  'post /follow-ups': async (factories, owner) => ({
+  'post /follow-ups on a lead': async (factories, owner) => ({
     path: '/follow-ups',
-    body: {
-      id: randomUUID(),
-      targetType: 'lead',
-      targetId: (await factories.createLead(owner)).id,
-      dueAt: '2027-01-12T05:30:00.000Z',
-      note: 'Call back',
-    },
+    body: createFollowUpBody('lead', await factories.createLead(owner)),
+  }),
+  'post /follow-ups on a draft': async (factories, owner) => ({
+    path: '/follow-ups',
+    body: createFollowUpBody('account', await factories.createDraft(owner)),
+  }),
+  'post /follow-ups on an account': async (factories, owner) => ({
+    path: '/follow-ups',
+    body: createFollowUpBody('account', await factories.createAccount(owner)),
   }),
   'patch /follow-ups/{id}': async (factories, owner) => ({
-    path: `/follow-ups/${(await createLeadFollowUp(factories, owner)).id}`,
+    path: `/follow-ups/${(await factories.createLeadFollowUp(owner)).id}`,
     body: { version: 1, done: true, outcome: 'Visited' },
+  }),
+  'patch /follow-ups/{id} with next': async (factories, owner) => ({
+    path: `/follow-ups/${(await factories.createLeadFollowUp(owner)).id}`,
+    body: createCompletionBody(),
   }),
 };
 
 export const ALL_WRITES = {
   'post /leads': () => ({ path: '/leads', body: createLeadBody() }),
+  'post /deletion-requests': () => ({ path: '/deletion-requests' }),
   ...RECORD_WRITES,
 };
 
