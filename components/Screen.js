@@ -47,6 +47,7 @@ export function ScreenBody({ header, onRefresh, contentStyle, children }) {
         bottomOffset={actionBarHeight + FOCUSED_FIELD_CLEARANCE}
         refreshControl={refreshControl}
         bounces={!header}
+        tabIndex={0}
         onScroll={
           header ? (event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0) : undefined
         }

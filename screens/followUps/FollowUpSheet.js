@@ -43,7 +43,11 @@ export function FollowUpSheet({ target, followUp: currentFollowUp, onClose }) {
         )
       }
     >
-      <RefusalNotice command={mutation.refusedCommand ?? refusedCommand} onResolved={onClose} />
+      <RefusalNotice
+        command={mutation.refusedCommand ?? refusedCommand}
+        isInSheet
+        onResolved={onClose}
+      />
       <FollowUpFields form={form} isPicking={isPicking} onPickingChange={setIsPicking} />
     </FormSheet>
   );

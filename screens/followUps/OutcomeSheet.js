@@ -64,7 +64,11 @@ export function OutcomeSheet({ followUp: currentFollowUp, onClose }) {
         )
       }
     >
-      <RefusalNotice command={mutation.refusedCommand ?? refusedCommand} onResolved={onClose} />
+      <RefusalNotice
+        command={mutation.refusedCommand ?? refusedCommand}
+        isInSheet
+        onResolved={onClose}
+      />
       <SuggestionChips
         form={form}
         name="outcome"

@@ -7,7 +7,7 @@ import {
 } from '@swagat/rules';
 import { useWatch } from 'react-hook-form';
 
-import { FormChipGroup, FormTextField, useValidatedForm } from '../../components';
+import { Field, FormChipGroup, FormTextField, useValidatedForm } from '../../components';
 import { createOptions, LEAD_STATUS_LABELS } from '../../constants/labels';
 import { useChangeLeadStatusMutation } from '../../queries/leads';
 import { useRefusedCommand } from '../../queries/unsentChanges';
@@ -36,7 +36,7 @@ function getTexts(status, isConverting) {
     const subtitle = `Now: ${LEAD_STATUS_LABELS[status].label}`;
     return { title: 'Change status', subtitle, saveTitle: 'Save status' };
   }
-  const subtitle = 'It is marked lost, and goes back to Contacted.';
+  const subtitle = 'It moves from Lost to Contacted.';
   return isConverting
     ? { title: 'Reopen this lead first?', subtitle, saveTitle: 'Reopen and convert' }
     : { title: 'Reopen this lead', subtitle, saveTitle: 'Reopen lead' };
@@ -87,17 +87,19 @@ export function ChangeStatusSheet({ lead, isConverting = false, onChanged, onClo
           onChange={() => form.clearErrors('note')}
         />
       )}
+      {reasons && (
+        <Field label="Common reasons">
+          <SuggestionChips form={form} name="note" label="Common reasons" suggestions={reasons} />
+        </Field>
+      )}
       <FormTextField
         form={form}
         name="note"
         label={reasons ? 'Reason' : 'Note'}
         labelHint={reasons ? undefined : '(optional)'}
-        placeholder={reasons ? 'Write a reason, or choose one below' : 'What did they say?'}
+        placeholder={reasons ? 'Choose one above, or write your own' : 'What did they say?'}
         multiline
       />
-      {reasons && (
-        <SuggestionChips form={form} name="note" label="Common answers" suggestions={reasons} />
-      )}
     </FormSheet>
   );
 }

@@ -1,13 +1,14 @@
 import { StyleSheet } from 'react-native';
 
-import { Badge, BadgeRow, Card, DetailRow, SectionHeader } from '../../components';
+import { AppText, Badge, BadgeRow, Card, DetailRow, SectionHeader } from '../../components';
 import { LEAD_STATUS_LABELS } from '../../constants/labels';
 import { formatMobile } from '../../formatting';
 import { useProductNames } from '../../queries/products';
 import { SyncBadge } from '../common/SyncBadge';
 
+const INLINE_PRODUCT_MAX_COUNT = 2;
+
 export function ClientDetailsCard({ lead }) {
-  const getProductName = useProductNames();
   const { label, tone } = LEAD_STATUS_LABELS[lead.status];
 
   return (
@@ -19,13 +20,27 @@ export function ClientDetailsCard({ lead }) {
       </BadgeRow>
       <DetailRow label="Mobile" value={formatMobile(lead.mobile)} />
       <DetailRow label="E-mail" value={lead.email} />
-      <DetailRow
-        label="Interested in"
-        value={lead.productInterest.map(getProductName).join(', ')}
-        placeholder="No products yet"
-        isStacked={lead.productInterest.length > 3}
-      />
+      <ProductInterest productIds={lead.productInterest} />
     </Card>
+  );
+}
+
+function ProductInterest({ productIds }) {
+  const getProductName = useProductNames();
+
+  if (productIds.length <= INLINE_PRODUCT_MAX_COUNT) {
+    const names = productIds.map(getProductName).join(', ');
+    return <DetailRow label="Interested in" value={names} placeholder="No products yet" />;
+  }
+  return (
+    <>
+      <AppText variant="caption">Interested in</AppText>
+      <BadgeRow>
+        {productIds.map((productId) => (
+          <Badge key={productId} label={getProductName(productId)} />
+        ))}
+      </BadgeRow>
+    </>
   );
 }
 

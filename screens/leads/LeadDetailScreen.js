@@ -20,6 +20,7 @@ import { joinDetails } from '../../formatting';
 import { ROUTES } from '../../navigation/routes';
 import { useLeadQuery } from '../../queries/leads';
 import { useRefusedCommand } from '../../queries/unsentChanges';
+import { ColleagueNotice } from '../common/ColleagueNotice';
 import { ConnectionBanner } from '../common/ConnectionBanner';
 import { createContactActions } from '../common/contactActions';
 import { RecordPlaceholder } from '../common/RecordPlaceholder';
@@ -164,11 +165,7 @@ function LeadHeader({ lead, isOwn, navigation, onOpenSheet }) {
 }
 
 function LeadNotice({ lead, isOwn }) {
-  if (!isOwn) {
-    return (
-      <Notice icon="eye" message={`This is ${lead.agentName}'s lead. You can only view it.`} />
-    );
-  }
+  if (!isOwn) return <ColleagueNotice record={lead} />;
   if (!lead.draftId || lead.status === 'converted') return null;
   return (
     <Notice

@@ -1,4 +1,5 @@
 import { useCallback } from 'react';
+import { StyleSheet } from 'react-native';
 
 import {
   FloatingButton,
@@ -64,8 +65,14 @@ export function LeadsScreen({ navigation, route }) {
         emptyState={{
           icon: 'user-plus',
           title: 'No leads yet',
-          message: 'Met someone who may open an account? A name and a mobile are enough to start.',
-          action: { title: 'Add a lead', icon: 'plus', onPress: openLeadForm },
+          message: 'A name and a mobile are enough to start.',
+          action: {
+            title: 'Add a lead',
+            variant: 'outline',
+            size: 'small',
+            style: styles.emptyAction,
+            onPress: openLeadForm,
+          },
         }}
         hasFloatingButton
       />
@@ -93,3 +100,8 @@ function LeadsHeader({ totalCount, children }) {
     </ScreenHeader>
   );
 }
+
+const styles = StyleSheet.create({
+  // Narrow, so that it stays clear of the floating button on a small phone.
+  emptyAction: { alignSelf: 'center' },
+});
