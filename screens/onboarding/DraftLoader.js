@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { createDraftValuesFromLead, createEmptyDraftValues, STEPS } from '@swagat/rules';
 import { useEffect, useLayoutEffect } from 'react';
 
-import { useAccountQuery } from '../../queries/accounts';
-import { useDraftQuery } from '../../queries/drafts';
+import { useApplicationQuery } from '../../queries/applications';
 import { useLeadQuery } from '../../queries/leads';
 import { useProductsQuery } from '../../queries/products';
 import { useNewId } from '../../queries/useQueuedMutation';
@@ -40,14 +39,14 @@ export function DraftLoader({ leadId, draftId, onLoaded }) {
   const productsQuery = useProductsQuery();
   const leadQuery = useLeadQuery(leadId);
   const storedDraftId = draftId ?? leadQuery.data?.draftId;
-  const draftQuery = useDraftQuery(storedDraftId);
-  // An account keeps the id of its draft, so a missing draft may have been submitted.
-  const accountQuery = useAccountQuery(draftQuery.error ? storedDraftId : undefined);
-  const accountId = leadQuery.data?.convertedAccountId ?? accountQuery.data?.id;
+  const applicationQuery = useApplicationQuery(storedDraftId);
+  const application = applicationQuery.data;
+  const isSubmitted = Boolean(application) && application.status !== 'draft';
+  const accountId = isSubmitted ? application.id : leadQuery.data?.convertedAccountId;
 
   const obstacle =
     (leadId && findObstacle('this lead', leadQuery)) ||
-    (storedDraftId && findObstacle('this draft', draftQuery)) ||
+    (storedDraftId && findObstacle('this draft', applicationQuery)) ||
     ((productsQuery.isLoading || productsQuery.error) && {
       subject: 'the products',
       query: productsQuery,
@@ -62,9 +61,9 @@ export function DraftLoader({ leadId, draftId, onLoaded }) {
 
   // Before the first paint, so that a draft that is on the phone opens without a skeleton.
   useLayoutEffect(() => {
-    if (isReady) onLoaded(draftQuery.data ?? createNewDraft(newId, leadQuery.data));
-  }, [draftQuery.data, isReady, leadQuery.data, newId, onLoaded]);
+    if (isReady) onLoaded(application ?? createNewDraft(newId, leadQuery.data));
+  }, [application, isReady, leadQuery.data, newId, onLoaded]);
 
-  const isWaiting = !obstacle || accountId || accountQuery.isLoading;
+  const isWaiting = !obstacle || accountId;
   return <RecordPlaceholder title="Open account" {...(isWaiting ? { query: {} } : obstacle)} />;
 }

@@ -45,6 +45,8 @@ export function Wizard({ draft }) {
   const isLocked = submission.isPending;
   const onStepBack = step > STEPS.accountType ? wizard.goBack : null;
   const exit = useWizardExit({ draftId: draft.id, autosave, onStepBack, isLocked });
+  // After a failed Submit, the two save buttons take the bar's full width.
+  const hasBackButton = Boolean(onStepBack) && !submission.hasFailed;
 
   const InputStep = INPUT_STEP_COMPONENTS[step];
   const review = InputStep ? null : validateApplication(form.getValues(), wizard.context);
@@ -92,7 +94,7 @@ export function Wizard({ draft }) {
       </ScreenBody>
       <ActionBar
         secondary={
-          onStepBack && (
+          hasBackButton && (
             <Button title="Back" variant="outline" disabled={isLocked} onPress={onStepBack} />
           )
         }

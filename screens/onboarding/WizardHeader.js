@@ -1,12 +1,9 @@
-import { STEPS } from '@swagat/rules';
-
 import { AppText, ScreenHeader, StepProgress } from '../../components';
 import { STEP_TITLES } from '../../constants/labels';
 import { COLORS, MAX_FONT_SCALE } from '../../constants/theme';
 import { joinDetails } from '../../formatting';
+import { STEP_COUNT } from '../accounts/applicationText';
 import { SaveStatusBadge } from './SaveStatus';
-
-const STEP_COUNT = STEPS.review;
 
 export function WizardHeader({ step, customerName, autosave, onClose }) {
   // One line, so that a long name does not move the form when the badge changes width.

@@ -96,7 +96,7 @@ export function NomineeCard({ form }) {
         <AppText variant="caption">
           {removedNominee
             ? 'The nominee was removed.'
-            : 'The person who can claim the balance if the customer dies.'}
+            : "Who receives the balance after the customer's lifetime."}
         </AppText>
       )}
     </Card>

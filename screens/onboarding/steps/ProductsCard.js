@@ -2,7 +2,6 @@ import { partitionProducts } from '@swagat/rules';
 import { StyleSheet, View } from 'react-native';
 
 import {
-  AppText,
   Badge,
   Card,
   Checkbox,
@@ -79,13 +78,12 @@ export function ProductsCard({ form }) {
   const accountType = form.getValues('accountType');
   const soldProducts = products.filter(({ accountTypes }) => accountTypes.includes(accountType));
   const { includedIds, excludedIds } = partitionProducts(chosen.value, accountType, products);
-  const canPrefer = includedIds.length > 0 && !includedIds.includes(preferred.value);
 
   function setChosen(productId, isChosen) {
     playSelectionHaptic();
     const otherIds = chosen.value.filter((id) => id !== productId);
     chosen.onChange(isChosen ? [...otherIds, productId] : otherIds);
-    // A merged conflict can also leave a preferred product that is not chosen.
+    // Only a chosen product can be the preferred one.
     if (!otherIds.includes(preferred.value)) preferred.onChange(null);
   }
 
@@ -94,39 +92,44 @@ export function ProductsCard({ form }) {
     preferred.onChange(isPreferred ? productId : null);
   }
 
+  function getGuidance() {
+    if (soldProducts.length === 0)
+      return 'None is sold with this account type. Ask your supervisor.';
+    if (includedIds.length === 0) return 'Choose what the customer wants.';
+    if (includedIds.includes(preferred.value)) return 'Tap another star to change the preference.';
+    return 'Tap a star to mark the preferred product.';
+  }
+
   return (
-    <>
+    <View ref={containerRef} collapsable={false} style={styles.container}>
       <ExcludedProductsNotice excludedIds={excludedIds} accountType={accountType} />
       <Card title="Products" caption={includedIds.length > 0 && `${includedIds.length} chosen`}>
+        {/* Above the list, which may be long, and always shown, so that the rows never move. */}
         <Field
-          ref={containerRef}
           error={chosen.error ?? preferred.error}
-          helperText={canPrefer && 'Tap a star to mark the preferred product.'}
-        >
-          {soldProducts.map((product) => (
-            <ProductRow
-              key={product.id}
-              product={product}
-              isChosen={includedIds.includes(product.id)}
-              isPreferred={product.id === preferred.value}
-              onChosenChange={(isChosen) => setChosen(product.id, isChosen)}
-              onPreferredChange={(isPreferred) => setPreferred(product.id, isPreferred)}
-            />
-          ))}
-          {soldProducts.length === 0 && (
-            <AppText variant="caption">
-              No products are sold with this account type yet. Ask your supervisor.
-            </AppText>
-          )}
-        </Field>
+          helperText={getGuidance()}
+          style={styles.guidance}
+        />
+        {soldProducts.map((product) => (
+          <ProductRow
+            key={product.id}
+            product={product}
+            isChosen={includedIds.includes(product.id)}
+            isPreferred={product.id === preferred.value}
+            onChosenChange={(isChosen) => setChosen(product.id, isChosen)}
+            onPreferredChange={(isPreferred) => setPreferred(product.id, isPreferred)}
+          />
+        ))}
       </Card>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { gap: SPACING.md },
+  guidance: { marginTop: -SPACING.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  checkbox: { flex: 1, paddingVertical: 2 },
+  checkbox: { flex: 1 },
   star: {
     minWidth: SIZES.touchTarget,
     minHeight: SIZES.touchTarget,

@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native';
 import {
   Card,
   ChipGroup,
+  Divider,
   FormChipGroup,
   FormMoneyField,
   FormNameField,
@@ -77,12 +78,14 @@ export const QualificationStep = memo(function QualificationStep({ form }) {
           label="Common kinds of work"
           options={OCCUPATION_OPTIONS}
         />
+        <Divider />
         <FormChipGroup
           form={form}
           name="incomeBand"
           label="Monthly income"
           options={INCOME_BAND_OPTIONS}
         />
+        <Divider />
         <FormMoneyField form={form} name="initialDeposit" label="Initial deposit" />
         <QuickChoices
           form={form}

@@ -1,67 +1,39 @@
 import { STEPS } from '@swagat/rules';
 
-import { Card, DetailRow, Notice } from '../../../components';
-import {
-  ACCOUNT_TYPE_LABELS,
-  ID_TYPE_LABELS,
-  INCOME_BAND_LABELS,
-  STEP_TITLES,
-} from '../../../constants/labels';
+import { Card, DetailRow, Divider, Notice } from '../../../components';
+import { STEP_TITLES } from '../../../constants/labels';
 import { getFieldErrorMessage } from '../../../constants/messages';
-import { formatCalendarDate, formatMobile, formatMoney } from '../../../formatting';
 import { useProductNames } from '../../../queries/products';
+import { getAccountTypeLabel } from '../../accounts/applicationText';
+import { CustomerRows, NomineeRows, QualificationRows } from '../ApplicationRows';
 import { getStepOfPath } from '../fieldSteps';
 
-// Each function returns `DetailRow` props. A value that has an error is undefined.
+function ProductInterestRows({ application: { products = [], preferredProduct, nominee, notes } }) {
+  const getProductName = useProductNames();
 
-function listCustomerRows(customer) {
-  return [
-    { label: 'Name', value: customer.fullName },
-    { label: 'Date of birth', value: formatCalendarDate(customer.dob) },
-    { label: 'Mobile', value: formatMobile(customer.mobile) },
-    { label: 'E-mail', value: customer.email },
-    { label: ID_TYPE_LABELS[customer.idType]?.label ?? 'ID number', value: customer.idNumber },
-    { label: 'Address', value: customer.address, isStacked: Boolean(customer.address) },
-  ];
+  return (
+    <>
+      <DetailRow label="Products" value={products.map(getProductName).join(', ')} />
+      <DetailRow
+        label="Preferred"
+        value={preferredProduct && getProductName(preferredProduct)}
+        placeholder="None"
+      />
+      {nominee ? (
+        <>
+          <Divider />
+          <NomineeRows nominee={nominee} nameLabel="Nominee" />
+          <Divider />
+        </>
+      ) : (
+        <DetailRow label="Nominee" placeholder="None" />
+      )}
+      <DetailRow label="Client notes" value={notes} placeholder="None" isStacked={Boolean(notes)} />
+    </>
+  );
 }
 
-function listNomineeRows(nominee) {
-  if (!nominee) return [{ label: 'Nominee', placeholder: 'None' }];
-  return [
-    { label: 'Nominee', value: nominee.name },
-    { label: 'Relation', value: nominee.relation },
-    { label: "Nominee's birth date", value: formatCalendarDate(nominee.dob) },
-    ...(nominee.guardianName ? [{ label: 'Guardian', value: nominee.guardianName }] : []),
-  ];
-}
-
-function listProductRows({ products = [], preferredProduct, nominee, notes }, getProductName) {
-  return [
-    { label: 'Products', value: products.map(getProductName).join(', ') },
-    {
-      label: 'Preferred',
-      value: preferredProduct && getProductName(preferredProduct),
-      placeholder: 'None',
-    },
-    ...listNomineeRows(nominee),
-    { label: 'Client notes', value: notes, placeholder: 'None', isStacked: Boolean(notes) },
-  ];
-}
-
-function listQualificationRows(values) {
-  const businessRows = [
-    { label: 'Business name', value: values.businessName },
-    { label: 'Business type', value: values.businessType },
-  ];
-  return [
-    { label: 'Occupation', value: values.occupation },
-    { label: 'Monthly income', value: INCOME_BAND_LABELS[values.incomeBand]?.label },
-    { label: 'Initial deposit', value: formatMoney(values.initialDeposit) },
-    ...(values.accountType === 'current' ? businessRows : []),
-  ];
-}
-
-function ReviewCard({ step, rows, errors, isLocked, onEdit }) {
+function ReviewCard({ step, errors, isLocked, onEdit, children }) {
   const title = STEP_TITLES[step];
   const errorMessages = Object.entries(errors)
     .filter(([path]) => getStepOfPath(path) === step)
@@ -78,18 +50,13 @@ function ReviewCard({ step, rows, errors, isLocked, onEdit }) {
       {errorMessages.length > 0 && (
         <Notice tone="danger" icon="alert-circle" message={errorMessages.join(' ')} />
       )}
-      {rows.map((row) => (
-        <DetailRow key={row.label} {...row} />
-      ))}
+      {children}
     </Card>
   );
 }
 
-/** `values` and `errors` are the result of `validateApplication`: exactly what Submit would send. */
+/** `values` and `errors` come from `validateApplication`, so `values` is the account to create. */
 export function ReviewStep({ values, isOffline, ...cardProps }) {
-  const getProductName = useProductNames();
-  const typeRows = [{ label: 'Type', value: ACCOUNT_TYPE_LABELS[values.accountType].label }];
-
   return (
     <>
       {isOffline && (
@@ -99,18 +66,18 @@ export function ReviewStep({ values, isOffline, ...cardProps }) {
           message="No connection. Save it on this phone, and it is submitted once you are back online."
         />
       )}
-      <ReviewCard step={STEPS.accountType} rows={typeRows} {...cardProps} />
-      <ReviewCard
-        step={STEPS.leadDetails}
-        rows={listCustomerRows(values.customer)}
-        {...cardProps}
-      />
-      <ReviewCard
-        step={STEPS.products}
-        rows={listProductRows(values, getProductName)}
-        {...cardProps}
-      />
-      <ReviewCard step={STEPS.qualification} rows={listQualificationRows(values)} {...cardProps} />
+      <ReviewCard step={STEPS.accountType} {...cardProps}>
+        <DetailRow label="Type" value={getAccountTypeLabel(values)} />
+      </ReviewCard>
+      <ReviewCard step={STEPS.leadDetails} {...cardProps}>
+        <CustomerRows customer={values.customer} />
+      </ReviewCard>
+      <ReviewCard step={STEPS.products} {...cardProps}>
+        <ProductInterestRows application={values} />
+      </ReviewCard>
+      <ReviewCard step={STEPS.qualification} {...cardProps}>
+        <QualificationRows application={values} />
+      </ReviewCard>
     </>
   );
 }
