@@ -151,9 +151,7 @@ function DetailHeader({ application, navigation, onAddFollowUp }) {
 }
 
 function ColleagueNotice({ application: { agentName } }) {
-  return (
-    <Notice tone="neutral" icon="eye" message={`View only. ${agentName} serves this customer.`} />
-  );
+  return <Notice icon="eye" message={`This is ${agentName}'s customer. You can only view it.`} />;
 }
 
 function NextActionBar({ application: { id, status }, navigation }) {

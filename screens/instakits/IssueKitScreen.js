@@ -43,7 +43,7 @@ export function IssueKitScreen({ navigation, route }) {
 function KitIssueForm({ account, refreshAccount, navigation }) {
   const camera = useCameraLauncher();
   const kitsQuery = useAvailableKitsQuery();
-  const { form, kitToConfirm, isIssued, lookUpKit, confirmIssue, cancelIssue } = useKitIssue(
+  const { form, kitToConfirm, issuedKit, lookUpKit, confirmIssue, cancelIssue } = useKitIssue(
     account,
     refreshAccount,
   );
@@ -64,7 +64,7 @@ function KitIssueForm({ account, refreshAccount, navigation }) {
     navigation.popTo(ROUTES.accountDetail, { accountId: account.id });
   }
 
-  if (isIssued) return <KitIssuedView account={account} onDone={showAccount} />;
+  if (issuedKit) return <KitIssuedView account={account} kit={issuedKit} onDone={showAccount} />;
   if (camera.isOpen) return <KitScanner onScan={handleScan} onClose={camera.close} />;
 
   return (

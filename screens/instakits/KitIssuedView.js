@@ -12,7 +12,7 @@ const VISIBLE_DURATION_MS = 2500;
 const TITLE = 'Account is active';
 
 /** The success state. It calls `onDone` after a moment, or sooner at a press. */
-export function KitIssuedView({ account, onDone }) {
+export function KitIssuedView({ account, kit, onDone }) {
   const insets = useSafeAreaInsets();
   const finish = useEffectEvent(onDone);
 
@@ -43,7 +43,7 @@ export function KitIssuedView({ account, onDone }) {
           </AppText>
         </View>
         <MotionView animation="fade">
-          <KitNumberCard kitNumber={account.kitNumber} />
+          <KitNumberCard kitNumber={kit.kitNumber} />
         </MotionView>
       </View>
       <Button variant="outline" title="View account" onPress={onDone} />

@@ -20,23 +20,22 @@ function validateKitForm({ kitNumber }) {
 
 /**
  * The steps from a kit number to an issued kit: `lookUpKit` sets `kitToConfirm` or a field error,
- * and `confirmIssue` issues that kit. `isIssued` follows the account rather than the response, so a
- * lost response cannot hide a success.
+ * and `confirmIssue` issues that kit. `issuedKit` is set by whichever shows the success first: the
+ * response, a live update of the account, or another lookup after a lost response.
  */
 export function useKitIssue(account, refreshAccount) {
   const findKit = useFindKit();
   const issueKit = useIssueKitMutation(account);
   const form = useValidatedForm({ defaultValues: { kitNumber: '' }, validate: validateKitForm });
   const [kitToConfirm, setKitToConfirm] = useState(null);
-  const [attemptedKitIds, setAttemptedKitIds] = useState([]);
+  const [attemptedKits, setAttemptedKits] = useState([]);
+  const [linkedKit, setLinkedKit] = useState(null);
 
-  const recordAttempt = (kit) => setAttemptedKitIds((kitIds) => [...kitIds, kit.id]);
-
-  async function checkKit(kit) {
-    const isIssuedUnnoticed = kit?.accountId === account.id && account.status !== 'active';
-    if (isIssuedUnnoticed) {
-      recordAttempt(kit);
-      await refreshAccount();
+  function checkKit(kit) {
+    const isAccountStale = kit?.accountId === account.id && account.status !== 'active';
+    if (isAccountStale) {
+      setLinkedKit(kit);
+      refreshAccount();
       return;
     }
     const errorCode = kit ? getKitIssueError(kit.status, account.status) : 'kit_not_found';
@@ -46,7 +45,7 @@ export function useKitIssue(account, refreshAccount) {
 
   /** Rejects with a failure that another attempt may overcome. */
   async function confirmIssue() {
-    recordAttempt(kitToConfirm);
+    setAttemptedKits([...attemptedKits, kitToConfirm]);
     try {
       await issueKit(kitToConfirm);
     } catch (error) {
@@ -59,7 +58,7 @@ export function useKitIssue(account, refreshAccount) {
   return {
     form,
     kitToConfirm,
-    isIssued: attemptedKitIds.includes(account.instakitId),
+    issuedKit: linkedKit ?? attemptedKits.find(({ id }) => id === account.instakitId),
     lookUpKit: form.handleSubmit(({ kitNumber }) =>
       findKit(kitNumber).then(checkKit, showErrorToast),
     ),

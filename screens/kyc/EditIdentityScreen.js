@@ -24,6 +24,14 @@ import { KycReasonNotice } from './KycReasonNotice';
 
 const TITLE = 'Edit details';
 
+function pickDetails(account) {
+  return pickDraftValues(account).customer;
+}
+
+function hasSameDetails(left, right) {
+  return JSON.stringify(pickDetails(left)) === JSON.stringify(pickDetails(right));
+}
+
 export function EditIdentityScreen({ navigation, route }) {
   return (
     <OwnAccountLoader accountId={route.params.accountId} title={TITLE}>
@@ -35,10 +43,12 @@ export function EditIdentityScreen({ navigation, route }) {
 function IdentityForm({ account, navigation }) {
   const { today } = useBankCalendar();
   const [openedAccount] = useState(account);
-  const mutation = useUpdateIdentityMutation(openedAccount);
+  // A KYC result raises the version without changing the details, and is no conflict.
+  const baseAccount = hasSameDetails(account, openedAccount) ? account : openedAccount;
+  const mutation = useUpdateIdentityMutation(baseAccount);
   const savedRefusal = useRefusedCommand(account.id);
   const form = useValidatedForm({
-    defaultValues: { customer: pickDraftValues(openedAccount).customer },
+    defaultValues: { customer: pickDetails(openedAccount) },
     validate: ({ customer }) => combineResults({ customer: validateCustomer(customer, { today }) }),
   });
   const { guard, allowLeaving } = useDiscardGuard(form);
@@ -63,7 +73,7 @@ function IdentityForm({ account, navigation }) {
           onResolved={continueToKyc}
         />
         {isEditable ? (
-          <KycReasonNotice account={openedAccount} />
+          <KycReasonNotice account={account} />
         ) : (
           <Notice tone="warning" message={getErrorMessage({ code: 'account_not_editable' })} />
         )}

@@ -92,6 +92,9 @@ export async function renderApp({
       await act(async () => navigation.navigate(name, params));
     },
 
+    /** What Android's back button and the iOS swipe do, on either platform. */
+    goBack: () => act(async () => getRootNavigation().goBack()),
+
     async restart() {
       device.killApp();
       screen.unmount();
