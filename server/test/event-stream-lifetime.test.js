@@ -22,6 +22,13 @@ test('an idle stream stays open and gets heartbeats', async () => {
   assert.deepEqual([stream.isClosed, stream.eventNames], [false, ['ready']]);
 });
 
+test('a HEAD request gets the headers of a stream', async () => {
+  const { token } = await server.factories.createAgent();
+  const headers = { Authorization: `Bearer ${token}` };
+  const response = await fetch(`${server.url}/events`, { method: 'HEAD', headers });
+  assert.equal(response.headers.get('Content-Type'), 'text/event-stream');
+});
+
 test('a stream ends when its token expires', async () => {
   const { email, password } = await server.factories.createAgent();
   const { body: session } = await server.createClient().post('/auth/login', { email, password });

@@ -23,6 +23,8 @@ export function startStream(response, onClose) {
     // An idle socket would delay the server's shutdown after the stream ends.
     Connection: 'close',
   });
+  // For a HEAD request, write() sends nothing, not even the headers.
+  response.flushHeaders();
   response.once('close', onClose);
 
   function close() {
