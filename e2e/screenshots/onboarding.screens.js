@@ -166,3 +166,15 @@ test('full storage', async ({ agent, factories, openApp, page, capture }) => {
   await pressButton(page, 'Close');
   await capture('leave-unsaved');
 });
+
+test('loading, and offline without products', async ({ openApp, page, capture, holdRequests }) => {
+  await holdRequests('/offline-snapshot');
+  await holdRequests('/products');
+  const phone = await openApp();
+  await page.getByRole('tab', { name: 'Accounts' }).click();
+  await pressButton(page, 'Open account');
+  await capture('loading');
+  await phone.setOnline(false);
+  await expect(page.getByRole('heading', { name: 'No connection' })).toBeVisible();
+  await capture('offline');
+});
