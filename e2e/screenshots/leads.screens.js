@@ -56,7 +56,7 @@ test('list', async ({ agent, factories, openApp, page, capture }) => {
   await expect(page.getByText('1 lead', { exact: true })).toBeVisible();
   await capture('list-converted');
   await page.getByRole('button', { name: /Remove filter/ }).click();
-  await expect(page.getByText('6 leads')).toBeVisible();
+  await expect(page.getByText('6 leads', { exact: true })).toBeVisible();
   await capture('list');
   await page.getByRole('searchbox').fill('Zubin');
   await expect(page.getByText('No matches')).toBeVisible();
@@ -97,7 +97,7 @@ test('supervisor', async ({ agent, factories, openApp, page, capture }) => {
   await openApp({ agent: await factories.createAgent(fields) });
   await page.getByRole('tab', { name: 'Branch' }).click();
   await openLeads(page);
-  await expect(page.getByText('6 leads')).toBeVisible();
+  await expect(page.getByText('6 leads', { exact: true })).toBeVisible();
   await capture('list-branch');
   await openLead(page, 'Ananya Rao');
   await expect(page.getByText('Collect PAN card')).toBeVisible();

@@ -56,6 +56,19 @@ test('supervisor', async ({ agent, factories, openApp, page, capture }) => {
   await capture('list-branch');
 });
 
+test('five-digit counts', async ({ agent, factories, openApp, page, capture }) => {
+  await createPendingWork(factories, agent);
+  await page.route('**/pending-items?*', async (route) => {
+    const response = await route.fetch();
+    const counts = { accounts: 12345, followUps: 67890, due: 23456 };
+    await route.fulfill({ response, json: { ...(await response.json()), counts } });
+  });
+  await openApp();
+  await openPending(page);
+  await expect(page.getByText('23,456 due today or earlier')).toBeVisible();
+  await capture('list-large-counts');
+});
+
 test('empty list', async ({ openApp, page, capture }) => {
   await openApp();
   await openPending(page);

@@ -21,7 +21,7 @@ import { ROUTES } from '../../navigation/routes';
 import { useLeadQuery } from '../../queries/leads';
 import { useRefusedCommand } from '../../queries/unsentChanges';
 import { ColleagueNotice } from '../common/ColleagueNotice';
-import { ConnectionBanner } from '../common/ConnectionBanner';
+import { OfflineBanner } from '../common/ConnectionBanner';
 import { createContactActions } from '../common/contactActions';
 import { RecordPlaceholder } from '../common/RecordPlaceholder';
 import { FollowUpsCard } from '../followUps/FollowUpsCard';
@@ -88,7 +88,7 @@ export function LeadDetailScreen({ navigation, route }) {
     <Screen>
       <LeadHeader lead={lead} isOwn={isOwn} navigation={navigation} onOpenSheet={openSheet} />
       <ScreenBody onRefresh={query.refresh}>
-        <ConnectionBanner />
+        <OfflineBanner />
         <RefusalNotice command={refusedCommand} />
         <LeadNotice lead={lead} isOwn={isOwn} />
         <ClientDetailsCard lead={lead} />

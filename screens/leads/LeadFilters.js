@@ -1,3 +1,5 @@
+import { StyleSheet, View } from 'react-native';
+
 import { ChipGroup, ChipRow, RemovableChip } from '../../components';
 import {
   createOptions,
@@ -5,6 +7,7 @@ import {
   PERIOD_LABELS,
   PRIORITY_LABELS,
 } from '../../constants/labels';
+import { SPACING } from '../../constants/theme';
 import { AgentFilterChip } from '../common/ScopeControls';
 
 const ALL_OPTION = { value: null, label: 'All' };
@@ -20,13 +23,15 @@ export function LeadFilters({
     <>
       <ChipRow isScrollable>
         <AgentFilterChip />
-        <ChipGroup
-          label="Priority"
-          options={PRIORITY_OPTIONS}
-          value={priority}
-          onChange={(value) => onChange({ priority: value })}
-          isClearable
-        />
+        <View style={styles.nestedGroup}>
+          <ChipGroup
+            label="Priority"
+            options={PRIORITY_OPTIONS}
+            value={priority}
+            onChange={(value) => onChange({ priority: value })}
+            isClearable
+          />
+        </View>
       </ChipRow>
       {convertedIn ? (
         <ChipRow>
@@ -48,3 +53,8 @@ export function LeadFilters({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Cancels the group's negative margin, which the enclosing row already applies.
+  nestedGroup: { paddingVertical: SPACING.xs },
+});

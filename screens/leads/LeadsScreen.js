@@ -65,7 +65,7 @@ export function LeadsScreen({ navigation, route }) {
         emptyState={{
           icon: 'user-plus',
           title: 'No leads yet',
-          message: 'A name and a mobile are enough to start.',
+          message: 'Add anyone who may open an account. A name and a mobile will do.',
           action: {
             title: 'Add a lead',
             variant: 'outline',

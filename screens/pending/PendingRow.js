@@ -19,20 +19,25 @@ const ACCOUNT_ACTIONS = {
   kyc_verified: { title: 'Issue kit', route: ROUTES.issueKit },
 };
 
-function describeAccount(account, { onNavigate }) {
+function describeAccount(account, { dueText, onNavigate }) {
+  const { label, tone, icon } =
+    account.status === 'kyc_verified' ? READY_FOR_KIT : ACCOUNT_STATUS_LABELS[account.status];
   const params = { accountId: account.id };
   const action = ACCOUNT_ACTIONS[account.status];
   return {
-    ...(account.status === 'kyc_verified' ? READY_FOR_KIT : ACCOUNT_STATUS_LABELS[account.status]),
+    subtitle: joinDetails(label, dueText),
+    tone,
+    icon,
     customerName: account.customer.fullName,
     action: action && { title: action.title, onPress: () => onNavigate(action.route, params) },
     onOpen: () => onNavigate(ROUTES.accountDetail, params),
   };
 }
 
-function describeFollowUp(followUp, { section, onNavigate, onComplete }) {
+function describeFollowUp(followUp, { section, dueText, onNavigate, onComplete }) {
   return {
-    label: getFollowUpTitle(followUp),
+    // The time comes first, so that a long note cannot cut it off.
+    subtitle: joinDetails(dueText, getFollowUpTitle(followUp)),
     tone: DUE_SECTION_LABELS[section].tone,
     icon: 'calendar',
     // A follow-up can be on a draft that has no name yet.
@@ -60,8 +65,9 @@ export const PendingRow = memo(function PendingRow({
     section === 'today' ? formatTime(dueAt, timeZone) : formatDueTime(dueAt, timeZone);
 
   const describeItem = getPendingKind(item) === 'account' ? describeAccount : describeFollowUp;
-  const { label, tone, icon, customerName, action, onOpen } = describeItem(item, {
+  const { subtitle, tone, icon, customerName, action, onOpen } = describeItem(item, {
     section,
+    dueText,
     onNavigate,
     onComplete,
   });
@@ -72,7 +78,7 @@ export const PendingRow = memo(function PendingRow({
       testID="pending-row"
       leading={<IconTile icon={icon} tone={tone} />}
       title={customerName}
-      subtitle={joinDetails(label, dueText)}
+      subtitle={subtitle}
       trailing={!hasAction && <Icon name="chevron-right" />}
       action={
         hasAction && (
