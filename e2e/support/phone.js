@@ -7,6 +7,14 @@ const FAILED_REQUEST_PATTERN = /^Failed to load resource/;
 // Chromium counts a page that Playwright serves as public, and the API server is local.
 const LOCAL_NETWORK_PERMISSION = 'local-network-access';
 
+function readStoredSnapshot(page) {
+  return page.evaluate(async () => {
+    const cache = await caches.open('files');
+    const request = (await cache.keys()).find(({ url }) => url.endsWith('snapshot'));
+    return request ? (await cache.match(request)).text() : null;
+  });
+}
+
 /** Opens the app in `page`, at Sign-in, and returns the controls of that phone. */
 export async function startPhone(page, apiUrl) {
   const context = page.context();
@@ -44,6 +52,12 @@ export async function startPhone(page, apiUrl) {
       await page.getByLabel('Password', { exact: true }).fill(password);
       await page.getByRole('button', { name: 'Sign in' }).click();
       await expect(page.getByRole('heading', { name: 'Sign in' })).toBeHidden();
+    },
+
+    /** Waits until the offline copy is on the phone, and resolves with its stored text. */
+    async waitForSnapshot() {
+      await expect.poll(() => readStoredSnapshot(page)).not.toBeNull();
+      return readStoredSnapshot(page);
     },
 
     /** Airplane mode. */

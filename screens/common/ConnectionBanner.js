@@ -17,28 +17,33 @@ function describeOfflineState({ unsentCount, updatedAt, timeZone }) {
 }
 
 /**
- * The one notice about being offline, or about changes that the server refused.
+ * Says that the phone is offline, and how old its data is.
  * @param {number} [props.updatedAt] When the screen's data was fetched, if not with the snapshot.
  */
-export function ConnectionBanner({ updatedAt }) {
-  const navigation = useNavigation();
+export function OfflineBanner({ updatedAt }) {
   const { timeZone } = useSession();
   const status = useSyncStatus();
+  if (status.isOnline) return null;
 
-  if (!status.isOnline) {
-    const message = describeOfflineState({
-      ...status,
-      timeZone,
-      updatedAt: updatedAt ?? status.updatedAt,
-    });
-    return <Notice tone="warning" icon="wifi-off" message={message} />;
-  }
-  if (status.refusedCount === 0) return null;
+  const message = describeOfflineState({
+    ...status,
+    timeZone,
+    updatedAt: updatedAt ?? status.updatedAt,
+  });
+  return <Notice tone="warning" icon="wifi-off" message={message} />;
+}
+
+/** A tab's one banner: `OfflineBanner`, or else the number of changes that the server refused. */
+export function ConnectionBanner({ updatedAt }) {
+  const navigation = useNavigation();
+  const { isOnline, refusedCount } = useSyncStatus();
+  if (!isOnline || refusedCount === 0) return <OfflineBanner updatedAt={updatedAt} />;
+
   return (
     <Notice
       tone="danger"
       icon="alert-circle"
-      message={`${formatPlural(status.refusedCount, 'change')} could not be sent.`}
+      message={`${formatPlural(refusedCount, 'change')} could not be sent.`}
       action={{ title: 'Review', onPress: () => navigation.navigate(ROUTES.unsentChanges) }}
     />
   );

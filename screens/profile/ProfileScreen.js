@@ -21,7 +21,7 @@ import { formatDate, formatPlural, joinDetails } from '../../formatting';
 import { ROUTES } from '../../navigation/routes';
 import { useDeletionRequestQuery } from '../../queries/deletionRequests';
 import { useSyncStatus } from '../../queries/unsentChanges';
-import { ConnectionBanner } from '../common/ConnectionBanner';
+import { OfflineBanner } from '../common/ConnectionBanner';
 import { SignOutSheet } from './SignOutSheet';
 
 function describeUnsentChanges({ unsentCount, refusedCount }) {
@@ -50,7 +50,7 @@ export function ProfileScreen({ navigation }) {
   return (
     <Screen>
       <ScreenBody header={<ProfileHeader agent={agent} />}>
-        {!syncStatus.isOnline && <ConnectionBanner />}
+        <OfflineBanner />
         <Card>
           <DetailRow label="Branch" value={joinDetails(branch.name, branch.code)} />
           <DetailRow label="Role" value={ROLE_LABELS[agent.role].label} />

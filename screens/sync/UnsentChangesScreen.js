@@ -4,7 +4,7 @@ import { ActionBar, Button, PagedList, Screen, ScreenHeader } from '../../compon
 import { useSession } from '../../context/SessionContext';
 import { formatPlural } from '../../formatting';
 import { useCommandActions, useSyncStatus, useUnsentCommands } from '../../queries/unsentChanges';
-import { ConnectionBanner } from '../common/ConnectionBanner';
+import { OfflineBanner } from '../common/ConnectionBanner';
 import { showErrorToast } from '../common/showErrorToast';
 import { DiscardChangeSheet } from './DiscardChangeSheet';
 import { UnsentChangeCard } from './UnsentChangeCard';
@@ -41,7 +41,7 @@ export function UnsentChangesScreen({ navigation }) {
       <PagedList
         items={commands}
         renderItem={renderCommand}
-        header={!isOnline && <ConnectionBanner />}
+        header={!isOnline && <OfflineBanner />}
         emptyState={EMPTY_STATE}
       />
       {commands.some(({ state }) => state === 'queued') && (
