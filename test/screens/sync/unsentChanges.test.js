@@ -121,7 +121,7 @@ test('a conflict keeps the value that the agent chooses for each field', async (
   await reconnectAtUnsentChanges();
 
   await pressButton('Choose what to keep');
-  await pressControl('radio', /Other phone\s*High/);
+  await pressControl('radio', 'High');
   await pressButton('Keep these details');
 
   await waitFor(() =>
