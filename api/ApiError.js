@@ -11,9 +11,14 @@ export class ApiError extends Error {
   }
 }
 
+// Each of these says nothing about the request's content. `service_unavailable` includes a proxy's
+// own error page, whatever its status.
+const TEMPORARY_STATUSES = [401, 408, 429];
+const TEMPORARY_CODES = ['password_change_required', 'service_unavailable'];
+
 /** True when the server refused the request itself, so that repeating it cannot succeed. */
 export function isRefusal({ status, code }) {
   const isClientError = status >= 400 && status < 500;
-  const isTemporary = [401, 408, 429].includes(status) || code === 'password_change_required';
+  const isTemporary = TEMPORARY_STATUSES.includes(status) || TEMPORARY_CODES.includes(code);
   return isClientError && !isTemporary;
 }

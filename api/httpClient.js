@@ -22,17 +22,19 @@ export function createHttpClient({ apiUrl, token, onSettled }) {
     transitional: { clarifyTimeoutError: true },
     headers: token ? { Authorization: `Bearer ${token}` } : {},
   });
-  http.interceptors.response.use(
-    (response) => {
-      onSettled?.(null);
-      return response.data;
-    },
-    (axiosError) => {
-      const error = createApiError(axiosError);
-      onSettled?.(error);
-      throw error;
-    },
-  );
+
+  function rejectRequest(axiosError) {
+    const error = createApiError(axiosError);
+    onSettled?.(error);
+    throw error;
+  }
+
+  http.interceptors.response.use((response) => {
+    // A proxy's page or a truncated body must not pass for the server's confirmation.
+    if (response.status !== 204 && typeof response.data !== 'object') return rejectRequest({});
+    onSettled?.(null);
+    return response.data;
+  }, rejectRequest);
   return http;
 }
 

@@ -1,6 +1,6 @@
 // Writes that take more than one step of the queue.
 import { isRefusal } from '../api/ApiError';
-import { listUnsentCommands, listUnsentForRecord } from './commandList';
+import { listUnsentForRecord } from './commandList';
 import { COMMAND_TYPES } from './commands';
 import { createFormSubmission } from './formSubmission';
 import { SyncError } from './SyncError';
@@ -9,31 +9,38 @@ export async function requireConnection({ connection }) {
   if (!(await connection.checkNow())) throw new SyncError('offline');
 }
 
-/** Drops the draft's unsent work, and queues its deletion if the server may have it. */
+function listUnsentIds(queue, recordId) {
+  return listUnsentForRecord(queue.commands.getValue(), recordId).map(({ id }) => id);
+}
+
+/**
+ * Drops the draft's unsent work, and queues its deletion if the server may have it. A save with an
+ * unknown outcome stays before the deletion, because its request could otherwise arrive after it.
+ */
 export async function discardDraft({ queue }, draft) {
-  const related = listUnsentForRecord(queue.commands.getValue(), draft.id);
+  await queue.removeEditable(listUnsentIds(queue, draft.id));
   const mayBeOnServer =
-    queue.resolveVersion(draft.id, draft.version) > 0 ||
-    related.some(({ isAttempted }) => isAttempted);
-  await queue.removeUnsent(related.map(({ id }) => id));
+    queue.resolveVersion(draft.id, draft.version) > 0 || listUnsentIds(queue, draft.id).length > 0;
   if (mayBeOnServer) await queue.enqueue(COMMAND_TYPES.discardDraft.create(draft));
 }
 
-/** Needs a connection. It passes through the queue so that it follows the lead's earlier writes. */
+/**
+ * Needs a connection. It passes through the queue so that it follows the lead's earlier writes. The
+ * lead's refused and blocked work is dropped only once the server has deleted the lead.
+ */
 export async function deleteLead(runtime, lead) {
   const { queue } = runtime;
   await requireConnection(runtime);
-  const stalledIds = listUnsentCommands(queue.commands.getValue())
-    .filter(({ customerId, state }) => customerId === lead.id && state !== 'queued')
-    .map(({ id }) => id);
-  await queue.removeUnsent(stalledIds);
-
   const submission = createFormSubmission(runtime);
   try {
     await submission.send(COMMAND_TYPES.deleteLead.create(lead));
   } finally {
     await submission.cancel();
   }
+  const recordIds = listUnsentForRecord(queue.commands.getValue(), lead.id).map(
+    ({ recordId }) => recordId,
+  );
+  await queue.removeUnsent(recordIds.flatMap((recordId) => listUnsentIds(queue, recordId)));
 }
 
 /**

@@ -123,8 +123,10 @@ export async function openAgentRuntime({ services, apiUrl, session, onUnauthoriz
   /** Stops syncing and removes the server's data from the phone. Unsent work stays. */
   async function clearServerData() {
     stop();
-    const confirmedIds = listConfirmedIds(queue.commands.getValue());
-    await Promise.all([readCache.close(), queue.pruneConfirmed(confirmedIds)]);
+    const commands = queue.commands.getValue();
+    // An open form closes with the session, and would withdraw what the agent asked it to save.
+    await queue.release(commands.map(({ id }) => id));
+    await Promise.all([readCache.close(), queue.pruneConfirmed(listConfirmedIds(commands))]);
   }
 
   await Promise.all([queue.load(), snapshotStore.load()]);

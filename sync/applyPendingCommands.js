@@ -10,7 +10,6 @@ function applyResult(records, result, changedIds) {
       changedIds.add(record.id);
     }
   }
-  result.removedIds?.forEach((id) => removeRecord(records, id));
 }
 
 function applyCommand(records, command, context) {
@@ -22,15 +21,22 @@ function applyCommand(records, command, context) {
   const recordsById = records[isShownAsDraft ? 'drafts' : resource];
   patchRecord(recordsById, command.recordId, {
     syncState: command.state === 'queued' ? 'unsent' : 'refused',
-    version: Math.max(recordsById.get(command.recordId)?.version, command.baseVersion),
+    // Unsent values hide the server's newer ones, so an edit of them must not claim that version.
+    version: isFullState
+      ? command.baseVersion
+      : Math.max(recordsById.get(command.recordId)?.version, command.baseVersion),
   });
 }
 
 /** Updates the fields that the server derives for a lead from its draft and follow-ups. */
 function updateLeadLinks({ leads, drafts, followUps }, changedIds) {
+  // A new draft does not raise its lead's version, so a cached lead can be current and lack it.
+  for (const { id, leadId } of drafts.values()) {
+    if (leads.get(leadId)?.draftId !== id) patchRecord(leads, leadId, { draftId: id });
+  }
+
   const nextDueByLeadId = new Map();
   for (const id of changedIds) {
-    patchRecord(leads, drafts.get(id)?.leadId, { draftId: id });
     if (followUps.has(id)) nextDueByLeadId.set(followUps.get(id).targetId, null);
   }
   for (const { targetId, dueAt, done } of followUps.values()) {
@@ -51,9 +57,10 @@ function updateLeadLinks({ leads, drafts, followUps }, changedIds) {
 export function applyPendingCommands(serverRecords, commands, context) {
   const records = mergeRecords(serverRecords, {});
   const changedIds = new Set();
-  for (const { result } of commands) {
-    if (result) applyResult(records, result, changedIds);
-  }
+  const results = commands.map(({ result }) => result).filter(Boolean);
+  results.forEach((result) => applyResult(records, result, changedIds));
+  // A deletion is final, whichever result is later in the queue.
+  results.flatMap(({ removedIds }) => removedIds ?? []).forEach((id) => removeRecord(records, id));
   // An account keeps the id of its draft.
   for (const id of records.drafts.keys()) {
     if (records.accounts.has(id)) records.drafts.delete(id);

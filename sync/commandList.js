@@ -30,6 +30,11 @@ export function isUnsent(command) {
   return command.result === null;
 }
 
+/** True for an unsent command that cannot have taken effect, so that it may change or be dropped. */
+export function isEditable(command) {
+  return isUnsent(command) && (Boolean(command.error) || !command.isAttempted);
+}
+
 export function isConflict(error) {
   return CONFLICT_CODES.includes(error?.code);
 }
@@ -66,11 +71,16 @@ export function listSendableCommands(commands) {
   return [...firstByCustomerId.values()].filter(({ error }) => !error);
 }
 
-/** A new command joins the order of any command that concerns the same record or its parent. */
+/**
+ * A new command joins the order of the commands for its record, or else for its parent or siblings,
+ * or else for its children. The parent comes first, so that a Submit follows its lead's changes.
+ */
 export function findCustomerId(commands, { recordId, parentId }) {
-  const findRelated = (id) =>
-    commands.find((command) => id && (command.recordId === id || command.parentId === id));
-  return (findRelated(recordId) ?? findRelated(parentId))?.customerId ?? parentId ?? recordId;
+  const related =
+    commands.find((other) => other.recordId === recordId) ??
+    commands.find((other) => parentId && [other.recordId, other.parentId].includes(parentId)) ??
+    commands.find((other) => other.parentId === recordId);
+  return related?.customerId ?? parentId ?? recordId;
 }
 
 function isCreation(commands, command) {

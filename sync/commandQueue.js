@@ -1,28 +1,21 @@
-import { compareCommands, findCustomerId, isConflict, isUnsent } from './commandList';
+import {
+  findCustomerId,
+  isConflict,
+  isEditable,
+  isUnsent,
+  listSendableCommands,
+} from './commandList';
 import { COMMAND_TYPES } from './commands';
+import { createCommandStore } from './commandStore';
 import { createMutex } from './mutex';
-import { createObservable } from './observable';
 import { createVersionTracker } from './versionTracker';
-
-/** Stands for a stored command that cannot be read, so that the agent sees it and can discard it. */
-function createUnreadableCommand(id) {
-  const identity = { id, recordId: id, customerId: id, parentId: null, position: 0, serial: 0 };
-  return {
-    ...identity,
-    type: 'unreadable',
-    payload: {},
-    error: { code: 'unreadable' },
-    result: null,
-  };
-}
 
 /** Returns the unsent commands whose payload `input` takes over, instead of being appended. */
 function findReplacedCommands(commands, input) {
   const { isFullState, isMergeable } = COMMAND_TYPES[input.type];
-  const forRecord = commands.filter(
-    (command) => isUnsent(command) && command.recordId === input.recordId,
-  );
-  const sameType = forRecord.filter(({ type }) => type === input.type);
+  const sameType = commands
+    .filter(isUnsent)
+    .filter(({ type, recordId }) => type === input.type && recordId === input.recordId);
   const failedIndex = sameType.findIndex(({ error }) => error);
   // Full-state commands behind a refused one would overwrite the correction with older values.
   if (failedIndex >= 0) return isFullState ? sameType.slice(failedIndex) : [sameType[failedIndex]];
@@ -30,75 +23,42 @@ function findReplacedCommands(commands, input) {
   return isMergeable && last && !last.isAttempted ? [last] : [];
 }
 
+/** Returns the fields that give a new command its order: last, unless its type has `precedes`. */
+function createOrderFields(commands, input) {
+  const { precedes } = COMMAND_TYPES[input.type];
+  const customerId = findCustomerId(commands, input);
+  const serial = commands.reduce((max, command) => Math.max(max, command.serial), 0) + 1;
+  const successor = commands.find(
+    (other) => other.customerId === customerId && isEditable(other) && precedes?.(other, input),
+  );
+  return { customerId, serial, position: successor ? successor.position - 0.5 : serial };
+}
+
 /**
- * One agent's persisted commands, one stored item each. A change is stored before it is visible in
- * `commands`. A confirmed command stays, with its `result`, until a stored snapshot includes it.
+ * One agent's commands, and every change that can be made to them. A confirmed command stays, with
+ * its `result`, until a stored snapshot includes it.
  */
 export function createCommandQueue({ collection, createId, reportError }) {
-  const commands = createObservable([]);
+  const store = createCommandStore({ collection, reportError });
+  const { commands } = store;
   const runExclusive = createMutex();
   const { trackResult, resolveVersion } = createVersionTracker();
   const findCommand = (id) => commands.getValue().find((command) => command.id === id);
+  /** Returns the commands that still exist, in queue order. */
+  const findCommands = (ids) => commands.getValue().filter(({ id }) => ids.includes(id));
   const createAttemptFields = () => ({
     idempotencyKey: createId(),
     isAttempted: false,
     error: null,
   });
 
-  function publishCommand(command) {
-    const others = commands.getValue().filter(({ id }) => id !== command.id);
-    commands.setValue([...others, command].sort(compareCommands));
-  }
-
-  function storeCommand(command) {
-    return collection.write(command.id, { ...command, isHeld: undefined });
-  }
-
-  async function saveCommand(command) {
-    await storeCommand(command);
-    publishCommand(command);
-    return command;
-  }
-
-  /** Saves last to first, so that a refused command blocks the others until all are stored. */
-  async function saveCommands(changedCommands) {
-    for (const command of [...changedCommands].reverse()) await saveCommand(command);
-    return changedCommands[changedCommands.length - 1];
-  }
-
-  async function removeCommands(ids) {
-    const removedIds = new Set();
-    try {
-      for (const id of [...ids].reverse()) {
-        await collection.remove(id);
-        removedIds.add(id);
-      }
-    } finally {
-      if (removedIds.size > 0) {
-        commands.setValue(commands.getValue().filter(({ id }) => !removedIds.has(id)));
-      }
-    }
-  }
-
   function createCommand(input) {
-    const allCommands = commands.getValue();
-    const serial = allCommands.reduce((max, command) => Math.max(max, command.serial), 0) + 1;
-    const { precedesType } = COMMAND_TYPES[input.type];
-    const successor = allCommands.find(
-      (command) =>
-        command.type === precedesType &&
-        command.recordId === input.recordId &&
-        isUnsent(command) &&
-        (command.error || !command.isAttempted),
-    );
     return {
       ...input,
       ...createAttemptFields(),
+      ...createOrderFields(commands.getValue(), input),
       id: createId(),
       baseVersion: resolveVersion(input.recordId, input.baseVersion),
-      customerId: findCustomerId(allCommands, input),
-      position: successor ? successor.position - 0.5 : serial,
-      serial,
       savedAt: new Date().toISOString(),
       result: null,
     };
@@ -120,20 +80,23 @@ export function createCommandQueue({ collection, createId, reportError }) {
     };
   }
 
-  /** The server's answer is a fact even if storing it fails; a restart then replays the request. */
-  async function saveAnswer(command) {
-    trackResult(command);
-    await storeCommand(command).catch(reportError);
-    publishCommand(command);
+  /** Saves last to first, so that a refused command blocks the others until all are stored. */
+  async function saveCommands(changedCommands) {
+    for (const command of [...changedCommands].reverse()) await store.save(command);
+    return changedCommands[changedCommands.length - 1];
   }
 
-  async function readCommand(id) {
-    try {
-      return await collection.read(id);
-    } catch (error) {
-      reportError(error);
-      return createUnreadableCommand(id);
-    }
+  function saveAnswer(command) {
+    trackResult(command);
+    return store.saveAnswer(command);
+  }
+
+  /** Removes last to first, so that an interruption leaves no command without its predecessors. */
+  function removeMatching(ids, predicate) {
+    return runExclusive(() => {
+      const matchingCommands = findCommands(ids).filter(predicate);
+      return store.remove(matchingCommands.map(({ id }) => id).reverse());
+    });
   }
 
   return {
@@ -142,9 +105,8 @@ export function createCommandQueue({ collection, createId, reportError }) {
     resolveVersion,
 
     async load() {
-      const storedCommands = await Promise.all((await collection.listNames()).map(readCommand));
-      storedCommands.forEach(trackResult);
-      commands.setValue(storedCommands.sort(compareCommands));
+      await store.load();
+      commands.getValue().forEach(trackResult);
     },
 
     /**
@@ -155,24 +117,27 @@ export function createCommandQueue({ collection, createId, reportError }) {
     enqueue: (input, { isHeld = false } = {}) =>
       runExclusive(() => {
         const replaced = findReplacedCommands(commands.getValue(), input);
-        if (replaced.length === 0) return saveCommand({ ...createCommand(input), isHeld });
+        if (replaced.length === 0) return store.save({ ...createCommand(input), isHeld });
         return saveCommands(replaced.map((command) => replacePayload(command, input)));
       }),
 
     /** Hands held commands over to the background. */
     release: (ids) =>
       runExclusive(() => {
-        const heldCommands = ids.map(findCommand).filter((command) => command?.isHeld);
-        heldCommands.forEach((command) => publishCommand({ ...command, isHeld: false }));
+        const heldCommands = findCommands(ids).filter(({ isHeld }) => isHeld);
+        heldCommands.forEach((command) => store.publish({ ...command, isHeld: false }));
       }),
 
-    /** Fixes the request's version before its first attempt. Resolves with null if it is gone. */
+    /**
+     * Fixes the request's key and body before its first attempt. Resolves with null if the command
+     * is no longer the next one of its customer.
+     */
     freeze: (id) =>
       runExclusive(() => {
-        const command = findCommand(id);
+        const command = listSendableCommands(commands.getValue()).find((next) => next.id === id);
         if (!command || command.isAttempted) return command ?? null;
         const baseVersion = resolveVersion(command.recordId, command.baseVersion);
-        return saveCommand({ ...command, baseVersion, isAttempted: true });
+        return store.save({ ...command, baseVersion, isAttempted: true });
       }),
 
     /** Records the answer to an attempt: `{ result }` or `{ error }`. */
@@ -192,18 +157,22 @@ export function createCommandQueue({ collection, createId, reportError }) {
     rewrite: (ids, getChanges = () => ({})) =>
       runExclusive(() =>
         saveCommands(
-          ids
-            .map(findCommand)
-            .filter((command) => command && (command.error || !command.isAttempted))
+          findCommands(ids)
+            .filter(isEditable)
             .map((command) => ({ ...command, ...getChanges(command), ...createAttemptFields() })),
         ),
       ),
 
     /** Removes those of `ids` that are still unsent. */
-    removeUnsent: (ids) =>
-      runExclusive(() => removeCommands(ids.filter((id) => findCommand(id)?.result === null))),
+    removeUnsent: (ids) => removeMatching(ids, isUnsent),
 
-    /** Removes confirmed commands, except those whose versions an unsent command may need. */
+    /** Removes those of `ids` that cannot have taken effect: refused and unattempted ones. */
+    removeEditable: (ids) => removeMatching(ids, isEditable),
+
+    /**
+     * Removes confirmed commands, except those whose versions an unsent command may need. The oldest
+     * go first, so that an interruption leaves no result that a later one had superseded.
+     */
     pruneConfirmed: (ids) =>
       runExclusive(() => {
         const busyCustomerIds = new Set(
@@ -212,8 +181,12 @@ export function createCommandQueue({ collection, createId, reportError }) {
             .filter((command) => isUnsent(command) || command.isHeld)
             .map(({ customerId }) => customerId),
         );
-        const isPrunable = (command) => command && !busyCustomerIds.has(command.customerId);
-        return removeCommands(ids.filter((id) => isPrunable(findCommand(id))));
+        const isPrunable = ({ customerId }) => !busyCustomerIds.has(customerId);
+        return store.remove(
+          findCommands(ids)
+            .filter(isPrunable)
+            .map(({ id }) => id),
+        );
       }),
   };
 }

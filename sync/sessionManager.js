@@ -33,6 +33,8 @@ export function createSessionManager({ services, apiUrl }) {
       runExclusive(() => (session?.token === newSession.token ? task() : undefined)).catch(
         reportError,
       );
+    // Two runtimes must never send from the same storage.
+    runtime?.stop();
     runtime = await openAgentRuntime({
       services,
       apiUrl,
@@ -84,6 +86,8 @@ export function createSessionManager({ services, apiUrl }) {
           await openSession(newSession);
         } catch (cause) {
           reportError(cause);
+          // Otherwise the next start would open a session that the agent was told had failed.
+          await removeSession(secureStore).catch(reportError);
           throw new SyncError('storage_failed', { cause });
         }
       });

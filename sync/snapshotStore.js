@@ -45,7 +45,12 @@ export function createSnapshotStore({ api, queue, readCache, onRefreshed }) {
     return runningRefresh;
   }
 
-  const refreshLater = debounce(refresh, REFRESH_DELAY_MS, { maxWait: REFRESH_DELAY_MS });
+  const refreshLater = debounce(
+    // A download that is still running may predate the change.
+    () => (runningRefresh ? runningRefresh.then(scheduleRefresh) : refresh()),
+    REFRESH_DELAY_MS,
+    { maxWait: REFRESH_DELAY_MS },
+  );
 
   function scheduleRefresh() {
     if (isRunning) refreshLater();

@@ -13,7 +13,7 @@ function moveAwaitingAccount({ accounts }, id, status, customerChanges) {
 export const updateIdentity = {
   resource: 'accounts',
   isFullState: true,
-  precedesType: 'runKyc',
+  precedes: (other, { recordId }) => other.type === 'runKyc' && other.recordId === recordId,
   /** @param customer The `values` of `validateCustomer`. */
   create: (account, customer) =>
     createInput('updateIdentity', account, { values: { customer } }, customer.fullName),

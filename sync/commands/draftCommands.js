@@ -23,7 +23,7 @@ export const saveDraft = {
   isFullState: true,
   isMergeable: true,
   // A correction has to reach the server before the Submit that was refused for lack of it.
-  precedesType: 'submitDraft',
+  precedes: (other, { recordId }) => other.type === 'submitDraft' && other.recordId === recordId,
   /** @param values The wizard's values, as typed. */
   create: (draft, { values, currentStep }) =>
     createInput(

@@ -11,7 +11,8 @@ import * as leadCommands from './leadCommands';
  * @property {Function} [apply] Changes `records` in place as the server is expected to.
  * @property {boolean} [isFullState] `payload.values` holds every editable field of the record.
  * @property {boolean} [isMergeable] A newer command replaces one that was never attempted.
- * @property {string} [precedesType] The command is placed before a waiting one of this type.
+ * @property {(other, input) => boolean} [precedes] Puts the command before `other`, a refused or
+ *   unattempted command of the same customer.
  * @property {boolean} [returnsCurrentVersion] The result may include later changes by others.
  * @property {Function} [fetchRecord] With `pickValues`, supplies the other side of a conflict.
  * @property {Function} [pickValues]

@@ -50,6 +50,8 @@ export const changeLeadStatus = {
 
 export const deleteLead = {
   resource: 'leads',
+  // A refused change to the lead must not prevent its deletion.
+  precedes: (other) => Boolean(other.error),
   create: (lead) => createInput('deleteLead', lead, {}),
   send: ({ recordId, idempotencyKey }, { api }) =>
     awaitDeletion(api.deleteLead(recordId, idempotencyKey), recordId),
