@@ -5,7 +5,7 @@ import { createPool } from '../src/database/pool.js';
 export const DATABASE_URL = process.env.DATABASE_URL || 'postgres://localhost:5432/swagat_dev';
 const UNDEFINED_DATABASE_SQL_STATE = '3D000';
 
-function replaceDatabaseName(databaseUrl, name) {
+export function replaceDatabaseName(databaseUrl, name) {
   return Object.assign(new URL(databaseUrl), { pathname: `/${name}` }).href;
 }
 
