@@ -1,5 +1,5 @@
 // The production entry: `npm start`.
-import { createPool } from './database/pool.js';
+import { createPool, isDatabaseUnavailableError } from './database/pool.js';
 import { createKycServiceClient } from './kyc/service-client.js';
 import { createLogger } from './logging.js';
 import { exitWithError } from './operator-error.js';
@@ -11,15 +11,24 @@ import { startRuntime } from './runtime.js';
 /** Longer than the longest request, which waits for the verification service. */
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 
-async function startServer() {
-  const settings = readServerSettings(process.env);
-  const { databaseUrl, poolSize, config } = settings;
-  const logger = createLogger({ level: settings.logLevel });
+function handleUncaughtErrors(logger) {
+  // graphile-worker does not await its record of a job's end, which fails while PostgreSQL is down.
+  process.on('unhandledRejection', (error) => {
+    if (!isDatabaseUnavailableError(error)) throw error;
+    logger.warn({ err: error }, 'background query failed');
+  });
   // Node's own report would print every property of the error, which can hold row values.
   process.on('uncaughtException', (error) => {
     logger.fatal({ err: error }, 'uncaught exception');
     process.exit(1);
   });
+}
+
+async function startServer() {
+  const settings = readServerSettings(process.env);
+  const { databaseUrl, poolSize, config } = settings;
+  const logger = createLogger({ level: settings.logLevel });
+  handleUncaughtErrors(logger);
 
   const pool = createPool({ databaseUrl, logger, max: poolSize });
   await assertDatabaseReady(pool, config);

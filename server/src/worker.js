@@ -9,6 +9,12 @@ const HOURLY = '0 * * * *';
 
 /** Starts running background jobs. Returns graphile-worker's runner, which has `stop()`. */
 export function startWorker(context) {
+  /** The queue logs and stores a task's error message, which can quote row values. */
+  function redactError(error) {
+    context.logger.error({ err: error }, 'background job failed');
+    throw new Error('See "background job failed" in the log');
+  }
+
   return runWorker({
     pgPool: context.pool,
     logger: createWorkerLogger(context.logger),
@@ -17,8 +23,8 @@ export function startWorker(context) {
     noHandleSignals: true,
     parsedCronItems: parseCronItems([{ task: PURGE_TASK_NAME, match: HOURLY }]),
     taskList: {
-      [RETRY_TASK_NAME]: ({ attemptId }) => retryAttempt(context, attemptId),
-      [PURGE_TASK_NAME]: () => purgeExpiredRows(context),
+      [RETRY_TASK_NAME]: ({ attemptId }) => retryAttempt(context, attemptId).catch(redactError),
+      [PURGE_TASK_NAME]: () => purgeExpiredRows(context).catch(redactError),
     },
   });
 }

@@ -31,5 +31,7 @@ const CONNECTION_ERROR_MESSAGES = /^Connection terminated|connection error|tryin
 
 export function isDatabaseUnavailableError(error) {
   if (error instanceof pg.DatabaseError) return UNAVAILABLE_SQL_STATES.test(error.code);
+  // This includes ENOENT, for the missing Unix socket of a stopped server.
+  if (error.syscall === 'connect') return true;
   return NETWORK_ERROR_CODES.test(error.code) || CONNECTION_ERROR_MESSAGES.test(error.message);
 }

@@ -4,10 +4,12 @@ import { assertMatchesOpenApi } from './openapi-contract.js';
 /**
  * Returns a client whose methods resolve to `{ status, body, headers }`, whatever the status, after
  * checking the response against openapi.yaml. A write's options are `{ key }`: its Idempotency-Key.
+ * @param options.ca The certificate to trust for an https `url`.
+ * @param options.headers Sent with every request.
  */
-export function createApiClient(url, token) {
+export function createApiClient(url, token, { ca, headers = {} } = {}) {
   async function send(method, path, { query = {}, body, key } = {}) {
-    const request = supertest(url)[method](path).query(query);
+    const request = supertest(url)[method](path).query(query).set(headers).ca(ca);
     if (token) request.set('Authorization', `Bearer ${token}`);
     if (key) request.set('Idempotency-Key', key);
     const response = await request.send(body);

@@ -8,8 +8,8 @@ import { waitUntil } from './index.js';
  * Opens `/events`, and resolves after its `ready` event. The result's `eventNames`, `changes`,
  * `heartbeatCount` and `isClosed` follow the stream, which ends when the server stops.
  */
-export async function openEventStream(url, { token }) {
-  const headers = { Authorization: `Bearer ${token}`, 'Accept-Encoding': 'gzip' };
+export async function openEventStream(url, { token }, extraHeaders) {
+  const headers = { Authorization: `Bearer ${token}`, 'Accept-Encoding': 'gzip', ...extraHeaders };
   const [response] = await once(get(`${url}/events`, { headers }), 'response');
   assert.equal(response.statusCode, 200);
 

@@ -1,0 +1,71 @@
+import { deleteEmailCounters } from '../auth/rate-limits.js';
+import { queryRow, queryRows, sql } from '../database/sql.js';
+import { idSchema } from '../http/schemas.js';
+import { OperatorError } from '../operator-error.js';
+import { findAgent, hasRecords } from './agents/queries.js';
+import { countOwnedChanges, moveRecords, updateAgentAndSignOut } from './agents/service.js';
+import { auditCommand, executeOperatorWrite } from './operator-write.js';
+
+const ERASED_AGENT_NAME = 'Former agent';
+
+/** Returns the requests, oldest first. */
+export async function listDeletionRequests(context, { includesCompleted = false }) {
+  const requests = await queryRows(
+    context.pool,
+    sql`SELECT requests.id, status, requested_at AS "requestedAt", agents.name, agents.email,
+          branches.code AS "branchCode"
+        FROM deletion_requests AS requests
+          JOIN agents ON agents.id = requests.agent_id JOIN branches ON branches.id = agents.branch_id
+        WHERE status = 'open' OR ${includesCompleted} ORDER BY requested_at, requests.id`,
+  );
+  await auditCommand(context, {
+    action: 'deletion_request.list',
+    resource: 'exports',
+    details: { rowCount: requests.length },
+  });
+  return requests;
+}
+
+/** Marks the open request as done, and returns its agent. */
+async function closeRequest(client, id, now) {
+  const request =
+    idSchema.safeParse(id).success &&
+    (await queryRow(
+      client,
+      sql`UPDATE deletion_requests SET status = 'done', completed_at = ${now}
+          WHERE id = ${id} AND status = 'open' RETURNING agent_id`,
+    ));
+  if (!request) throw new OperatorError(`No open deletion request has the id "${id}".`);
+  return findAgent(client, request.agent_id);
+}
+
+/**
+ * Disables sign-in, erases the agent's name and e-mail address, and hands their records over.
+ * @param options `targetEmail` and `canChangeBranch` are as for `moveRecords`.
+ * @returns The number of moved rows by resource.
+ */
+export function completeDeletionRequest(context, { id, isDryRun, ...target }) {
+  return executeOperatorWrite(context, {
+    action: 'deletion_request.complete',
+    isDryRun,
+    async apply(client, now) {
+      const agent = await closeRequest(client, id, now);
+      if (!target.targetEmail && (await hasRecords(client, agent.id))) {
+        throw new OperatorError(`${agent.email} has records or kits. Name a colleague with --to.`);
+      }
+      const movedRecords = target.targetEmail ? await moveRecords(client, agent, target) : [];
+      if (agent.email) await deleteEmailCounters(client, context.keyring, agent.email);
+      const erasure = await updateAgentAndSignOut(client, agent, {
+        name: ERASED_AGENT_NAME,
+        email: null,
+        password_hash: null,
+        ...(!agent.isDeactivated && { deactivated_at: now }),
+      });
+
+      const counts = countOwnedChanges(movedRecords);
+      const owner = { agentId: agent.id, branchId: agent.branchId };
+      const completion = { resource: 'deletionRequests', id: id.toLowerCase(), ...owner };
+      return { changes: [completion, ...erasure, ...movedRecords], result: counts };
+    },
+  });
+}
