@@ -102,6 +102,7 @@ export function createCommandQueue({ collection, createId, reportError }) {
   return {
     commands,
     findCommand,
+    listReplayable: store.listReplayable,
     resolveVersion,
 
     async load() {

@@ -1,4 +1,4 @@
-import { compareCommands } from './commandList';
+import { compareCommands, isUnsent } from './commandList';
 import { createObservable } from './observable';
 
 /** Stands for a stored command that cannot be read, so that the agent sees it and can discard it. */
@@ -50,6 +50,10 @@ export function createCommandStore({ collection, reportError }) {
 
     /** Shows a change that needs no storing. */
     publish,
+
+    /** Returns the commands that may still be sent, now or after a restart. */
+    listReplayable: () =>
+      commands.getValue().filter((command) => isUnsent(command) || unstoredAnswers.has(command.id)),
 
     async load() {
       const storedCommands = await Promise.all((await collection.listNames()).map(readCommand));

@@ -1,6 +1,5 @@
 import { isKycVerified } from '@swagat/rules';
 
-import { isUnsent } from './commandList';
 import { SyncError } from './SyncError';
 
 function getAccountId(photoName) {
@@ -15,8 +14,7 @@ export function createPhotoStore({ collection, queue }) {
   }
 
   async function removeUnlessQueued(names) {
-    const unsentCommands = queue.commands.getValue().filter(isUnsent);
-    const queuedNames = new Set(unsentCommands.map(({ payload }) => payload.photoName));
+    const queuedNames = new Set(queue.listReplayable().map(({ payload }) => payload.photoName));
     await Promise.all(names.filter((name) => !queuedNames.has(name)).map(collection.remove));
   }
 

@@ -1,4 +1,7 @@
-const SHARD_COUNT = 4;
+const SCHEDULE_COUNT = Number(process.env.SCHEDULE_COUNT ?? 40);
+const FIRST_SEED = Number(process.env.FIRST_SEED ?? 1);
+const SEEDS = Array.from({ length: SCHEDULE_COUNT }, (_, index) => FIRST_SEED + index);
+const SHARD_COUNT = Math.min(4, SCHEDULE_COUNT);
 
 // sync/ and api/ use nothing of React Native, so these tests run once, in Node.
 function createProject(displayName, fileName, globals) {
@@ -16,7 +19,7 @@ function createProject(displayName, fileName, globals) {
 // Fake timers are global, so schedules can run in parallel only in separate workers.
 const shardProjects = Array.from({ length: SHARD_COUNT }, (_, index) =>
   createProject(`shard ${index + 1}`, 'randomFaults.spec.js', {
-    shard: { index, count: SHARD_COUNT },
+    seeds: SEEDS.filter((seed) => seed % SHARD_COUNT === index),
   }),
 );
 

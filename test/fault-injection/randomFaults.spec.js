@@ -1,17 +1,10 @@
-/**
- * Drives the real session manager, queue and API client against the real server and PostgreSQL.
- * SCHEDULE_COUNT sets the number of random schedules, and FIRST_SEED the seed of the first. Each
- * shard needs at least one schedule.
- */
+// Drives the real session manager, queue and API client against the real server and PostgreSQL.
+// jest.config.js supplies the seeds, from SCHEDULE_COUNT and FIRST_SEED.
 import { seedRandom } from './random';
 import { startRealServer } from './realServer';
 import { runSchedule } from './runSchedule';
 
-const SCHEDULE_COUNT = Number(process.env.SCHEDULE_COUNT ?? 40);
-const FIRST_SEED = Number(process.env.FIRST_SEED ?? 1);
-const SEEDS = Array.from({ length: SCHEDULE_COUNT }, (_, index) => FIRST_SEED + index).filter(
-  (seed) => seed % globalThis.shard.count === globalThis.shard.index,
-);
+const SEEDS = globalThis.seeds;
 const CHANGES_PER_SCHEDULE = 12;
 
 const REQUEST_FAULTS = [
