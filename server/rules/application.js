@@ -53,7 +53,10 @@ export function createEmptyDraftValues() {
 
 function pickWithDefaults(source, defaults) {
   return Object.fromEntries(
-    Object.entries(defaults).map(([field, defaultValue]) => [field, source?.[field] ?? defaultValue]),
+    Object.entries(defaults).map(([field, defaultValue]) => [
+      field,
+      source?.[field] ?? defaultValue,
+    ]),
   );
 }
 
@@ -68,7 +71,11 @@ export function pickDraftValues(source) {
 }
 
 export function createDraftValuesFromLead({ fullName, mobile, email, productInterest, notes }) {
-  return pickDraftValues({ customer: { fullName, mobile, email }, products: productInterest, notes });
+  return pickDraftValues({
+    customer: { fullName, mobile, email },
+    products: productInterest,
+    notes,
+  });
 }
 
 /** Splits the chosen product ids into those sold with `accountType` and those that it excludes. */
@@ -76,7 +83,10 @@ export function partitionProducts(productIds, accountType, products) {
   const isSold = (productId) =>
     products.some(({ id, accountTypes }) => id === productId && accountTypes.includes(accountType));
   const uniqueIds = [...new Set(productIds)];
-  return { includedIds: uniqueIds.filter(isSold), excludedIds: uniqueIds.filter((id) => !isSold(id)) };
+  return {
+    includedIds: uniqueIds.filter(isSold),
+    excludedIds: uniqueIds.filter((id) => !isSold(id)),
+  };
 }
 
 /** @param {string} dobText A birth date as typed. False while it is not a valid birth date. */

@@ -37,7 +37,8 @@ function convertToUtcMs({ date, hour = 0, minute = 0 }) {
 /** Returns the Date at which the wall clock of `timeZone` shows `{ date, hour, minute }`. */
 export function getBankInstant(dateTime, timeZone) {
   const wallClockMs = convertToUtcMs(dateTime);
-  const getOffsetMs = (instantMs) => convertToUtcMs(getBankDateTime(instantMs, timeZone)) - instantMs;
+  const getOffsetMs = (instantMs) =>
+    convertToUtcMs(getBankDateTime(instantMs, timeZone)) - instantMs;
   const firstEstimateMs = wallClockMs - getOffsetMs(wallClockMs);
   const secondEstimateMs = wallClockMs - getOffsetMs(firstEstimateMs);
   // The estimates differ only near a daylight-saving change. A skipped time resolves forwards.

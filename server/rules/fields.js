@@ -79,7 +79,9 @@ export function parseMobile(text) {
   const match = PREFIXED_MOBILE.exec(phoneText);
   if (match) return { value: match[1] };
   if (!/^(?:\+91)?\d*$/.test(phoneText)) return { error: 'mobile_invalid' };
-  return { error: countMobileDigits(text) < MOBILE_LENGTH ? 'mobile_too_short' : 'mobile_too_long' };
+  return {
+    error: countMobileDigits(text) < MOBILE_LENGTH ? 'mobile_too_short' : 'mobile_too_long',
+  };
 }
 
 /** Counts the digits of a typed mobile number, apart from a "+91" prefix. */

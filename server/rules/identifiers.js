@@ -35,7 +35,8 @@ const ID_FORMAT_CHECKS = {
 function parseIdentifier(text, minLength, maxLength, error) {
   const value = normalizeIdentifier(text);
   if (value === '') return { error: 'required' };
-  const isValid = /^[A-Z0-9]+$/.test(value) && value.length >= minLength && value.length <= maxLength;
+  const isValid =
+    /^[A-Z0-9]+$/.test(value) && value.length >= minLength && value.length <= maxLength;
   return isValid ? { value } : { error };
 }
 

@@ -3,7 +3,9 @@ import { normalizeLine } from './text.js';
 
 /** Returns the form in which names and search text are compared. */
 export function normalizeSearchText(text) {
-  return normalizeLine(text).toLowerCase().replace(/[\u2018\u2019]/g, "'");
+  return normalizeLine(text)
+    .toLowerCase()
+    .replace(/[\u2018\u2019]/g, "'");
 }
 
 /**

@@ -28,12 +28,9 @@ export const dashboardSchema = figuresSchema
     scope: scopeSchema,
     periodStart: timestampSchema,
     periodEnd: timestampSchema.meta({ description: 'Exclusive.' }),
-    conversionRate: z
-      .number()
-      .nullable()
-      .meta({
-        description: 'leadsConverted / leadsCreated. It may exceed 1; null for no divisor.',
-      }),
+    conversionRate: z.number().nullable().meta({
+      description: 'leadsConverted / leadsCreated. It may exceed 1; null for no divisor.',
+    }),
     accountsActivated: countSchema,
     hasRecords: z.boolean().meta({ description: 'The scope has a lead, draft or account.' }),
     accountsByType: z.array(z.object({ accountType: accountTypeSchema, count: countSchema })),
