@@ -21,6 +21,7 @@ export const AccountRow = memo(function AccountRow({
 
   return (
     <ListCard
+      testID="account-row"
       leading={<Avatar name={customer.fullName} />}
       title={customer.fullName}
       subtitle={joinDetails(
