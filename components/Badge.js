@@ -5,7 +5,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 /** A short status. `tone` is a key of `TONES`. */
-export function Badge({ label, tone = 'neutral', icon, style }) {
+export function Badge({ label, tone = 'neutral', icon, numberOfLines = 1, style }) {
   const { text, fill } = TONES[tone];
 
   return (
@@ -14,7 +14,8 @@ export function Badge({ label, tone = 'neutral', icon, style }) {
       <AppText
         variant="badge"
         color={text}
-        numberOfLines={1}
+        align="center"
+        numberOfLines={numberOfLines}
         maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
         style={styles.label}
       >

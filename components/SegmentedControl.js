@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, MAX_FONT_SCALE, RADII, SIZES, SPACING } from '../constants/theme';
+import { formatCount } from '../formatting/numbers';
 import { AppText } from './AppText';
 import { playSelectionHaptic } from './haptics';
 import { Touchable } from './Touchable';
@@ -38,7 +39,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
                 color={isSelected ? COLORS.primary : COLORS.onHeader}
                 maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
               >
-                {hasCount ? `${option.label} · ${option.count}` : option.label}
+                {hasCount ? `${option.label} · ${formatCount(option.count)}` : option.label}
               </AppText>
             </View>
           </Touchable>

@@ -28,6 +28,7 @@ export { Dot, PriorityDot } from './PriorityDot';
 export { RowContent } from './RowContent';
 export { Screen, ScreenBody, ActionBar } from './Screen';
 export { ScreenHeader, HeaderBadge } from './ScreenHeader';
+export { ScrollToViewContext } from './ScrollArea';
 export { SearchField } from './SearchField';
 export { SectionHeader } from './SectionHeader';
 export { SegmentedControl } from './SegmentedControl';

@@ -5,7 +5,6 @@ import {
   Button,
   Card,
   HeaderActions,
-  Notice,
   Screen,
   ScreenBody,
   ScreenHeader,
@@ -16,7 +15,8 @@ import { joinDetails } from '../../formatting';
 import { ROUTES } from '../../navigation/routes';
 import { useApplicationQuery, useIsSubmitUnsent } from '../../queries/applications';
 import { useRefusedCommand } from '../../queries/unsentChanges';
-import { ConnectionBanner } from '../common/ConnectionBanner';
+import { ColleagueNotice } from '../common/ColleagueNotice';
+import { OfflineBanner } from '../common/ConnectionBanner';
 import { createContactActions } from '../common/contactActions';
 import { RecordPlaceholder } from '../common/RecordPlaceholder';
 import { FollowUpsCard } from '../followUps/FollowUpsCard';
@@ -49,8 +49,11 @@ export function AccountDetailScreen({ navigation, route }) {
   const query = useApplicationQuery(id);
   const isSubmitUnsent = useIsSubmitUnsent(id);
   const refusedCommand = useRefusedCommand(id);
-  const [openSheet, setOpenSheet] = useState(null);
-  const { data: application, isOwn } = query;
+  const [isAddingFollowUp, setIsAddingFollowUp] = useState(false);
+  // `{ draft, isDone }`. It keeps a discarded draft in view while the screen closes.
+  const [discard, setDiscard] = useState(null);
+  const application = query.data ?? discard?.draft;
+  const isOwn = query.isOwn || discard !== null;
 
   if (!application) {
     const subject = draftId ? 'this draft' : 'this account';
@@ -60,8 +63,12 @@ export function AccountDetailScreen({ navigation, route }) {
   }
 
   const isDraft = application.status === 'draft';
-  const closeSheet = () => setOpenSheet(null);
-  const addFollowUp = () => setOpenSheet('followUp');
+  const addFollowUp = () => setIsAddingFollowUp(true);
+
+  function closeDiscardedDraft() {
+    setDiscard({ ...discard, isDone: true });
+    navigation.goBack();
+  }
 
   function followRecord({ recordId }) {
     if (recordId && recordId !== id) navigation.replaceParams({ draftId: recordId });
@@ -78,9 +85,9 @@ export function AccountDetailScreen({ navigation, route }) {
         {refusedCommand ? (
           <RefusalNotice command={refusedCommand} onResolved={followRecord} />
         ) : (
-          <ConnectionBanner />
+          <OfflineBanner />
         )}
-        {!isOwn && <ColleagueNotice application={application} />}
+        {!isOwn && <ColleagueNotice record={application} />}
         {isDraft ? (
           <Card>
             <DraftProgress draft={application} timeZone={timeZone} />
@@ -109,17 +116,19 @@ export function AccountDetailScreen({ navigation, route }) {
             icon="trash-2"
             title="Discard draft"
             color={COLORS.danger}
-            onPress={() => setOpenSheet('discard')}
+            onPress={() => setDiscard({ draft: application, isDone: false })}
           />
         )}
       </ScreenBody>
       {isOwn && <NextActionBar application={application} navigation={navigation} />}
-      {openSheet === 'followUp' && <FollowUpSheet target={application} onClose={closeSheet} />}
-      {openSheet === 'discard' && isDraft && (
+      {isAddingFollowUp && (
+        <FollowUpSheet target={application} onClose={() => setIsAddingFollowUp(false)} />
+      )}
+      {isDraft && discard && !discard.isDone && (
         <DiscardDraftSheet
           draft={application}
-          onDiscarded={navigation.goBack}
-          onClose={closeSheet}
+          onDiscarded={closeDiscardedDraft}
+          onClose={() => setDiscard(null)}
         />
       )}
     </Screen>
@@ -148,10 +157,6 @@ function DetailHeader({ application, navigation, onAddFollowUp }) {
       {actions.some(Boolean) && <HeaderActions actions={actions} />}
     </ScreenHeader>
   );
-}
-
-function ColleagueNotice({ application: { agentName } }) {
-  return <Notice icon="eye" message={`This is ${agentName}'s customer. You can only view it.`} />;
 }
 
 function NextActionBar({ application: { id, status }, navigation }) {

@@ -1,14 +1,6 @@
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 
-import {
-  FloatingButton,
-  IconButton,
-  PagedList,
-  Screen,
-  ScreenHeader,
-  SearchField,
-  SegmentedControl,
-} from '../../components';
+import { FloatingButton, PagedList, Screen, SegmentedControl } from '../../components';
 import { useScope } from '../../context/ScopeContext';
 import { useSession } from '../../context/SessionContext';
 import { ROUTES } from '../../navigation/routes';
@@ -16,9 +8,9 @@ import { useAccountListQuery } from '../../queries/accounts';
 import { useDraftListQuery } from '../../queries/drafts';
 import { useProductNames } from '../../queries/products';
 import { ConnectionBanner } from '../common/ConnectionBanner';
-import { ScopeToggle } from '../common/ScopeControls';
 import { AccountFilterChips } from './AccountFilterChips';
 import { AccountRow } from './AccountRow';
+import { AccountsHeader } from './AccountsHeader';
 import { DraftRow } from './DraftRow';
 import { useAccountFilters } from './useAccountFilters';
 
@@ -69,8 +61,9 @@ export function AccountsScreen({ navigation, route }) {
           onChange={selectTab}
         />
       </AccountsHeader>
+      {/* A new key resets the scroll position, which brings a period's chip into view. */}
       <PagedList
-        key={tab}
+        key={`${tab}-${filters.submittedIn}-${filters.activatedIn}`}
         {...listProps}
         renderItem={renderRow}
         subject={scope === 'branch' ? `the branch's ${noun}` : `your ${noun}`}
@@ -85,16 +78,12 @@ export function AccountsScreen({ navigation, route }) {
           </>
         }
       />
-      {/* The empty state has the same action. */}
-      {!isEmptyStateShown(listProps, hasFilters) && (
+      {/* It would cover the action of a state card. */}
+      {(listProps.items.length > 0 || listProps.isLoading) && (
         <FloatingButton label="Open account" isExtended onPress={openWizard} />
       )}
     </Screen>
   );
-}
-
-function isEmptyStateShown({ items, isLoading, error }, hasFilters) {
-  return items.length === 0 && !isLoading && !error && !hasFilters;
 }
 
 /** Returns a stable `renderItem` for both accounts and drafts. */
@@ -120,34 +109,5 @@ function useRowRenderer(navigation) {
       return <DraftRow draft={item} timeZone={timeZone} onContinue={onContinue} {...rowProps} />;
     },
     [agent.id, continueDraft, getProductName, isOwnerShown, openDetail, timeZone],
-  );
-}
-
-function AccountsHeader({ search, onSearch, children }) {
-  const [isSearchOpen, setIsSearchOpen] = useState(false);
-
-  function toggleSearch() {
-    setIsSearchOpen(!isSearchOpen);
-    onSearch('');
-  }
-
-  return (
-    <ScreenHeader
-      title="Accounts"
-      right={
-        <>
-          <ScopeToggle />
-          <IconButton
-            variant="header"
-            icon={isSearchOpen ? 'x' : 'search'}
-            label={isSearchOpen ? 'Close search' : 'Search'}
-            onPress={toggleSearch}
-          />
-        </>
-      }
-    >
-      {isSearchOpen && <SearchField autoFocus value={search} onSearch={onSearch} />}
-      {children}
-    </ScreenHeader>
   );
 }

@@ -1,11 +1,11 @@
 import { isKycVerified } from '@swagat/rules';
 
 import { AppText, Badge, BadgeRow, Card, DetailRow } from '../../components';
-import { INCOME_BAND_LABELS } from '../../constants/labels';
 import { COLORS } from '../../constants/theme';
-import { formatCalendarDate, formatDateTime, formatMobile, formatMoney } from '../../formatting';
+import { formatDateTime } from '../../formatting';
 import { useProductNames } from '../../queries/products';
-import { formatIdNumber, getAccountTypeLabel, getIdTypeLabel } from './applicationText';
+import { CustomerRows, NomineeRows, QualificationRows } from '../onboarding/ApplicationRows';
+import { getAccountTypeLabel } from './applicationText';
 
 const UNVERIFIED_KYC_RESULTS = {
   pending_kyc: 'Not run yet',
@@ -17,11 +17,17 @@ const UNVERIFIED_KYC_RESULTS = {
 export function ApplicationCards({ application, timeZone, children }) {
   return (
     <>
-      <CustomerCard customer={application.customer} />
+      <Card title="Customer">
+        <CustomerRows customer={application.customer} />
+      </Card>
       <ProductsCard application={application} />
       {children}
-      <NomineeCard nominee={application.nominee} />
-      <QualificationCard application={application} />
+      <Card title="Nominee" caption={!application.nominee && 'Not given'}>
+        {application.nominee && <NomineeRows nominee={application.nominee} />}
+      </Card>
+      <Card title="Qualification">
+        <QualificationRows application={application} />
+      </Card>
       {application.status !== 'draft' && <KycCard account={application} timeZone={timeZone} />}
       {application.notes ? (
         <Card title="Notes">
@@ -34,19 +40,6 @@ export function ApplicationCards({ application, timeZone, children }) {
         <DetailRow label="Agent" value={application.agentName} />
       </Card>
     </>
-  );
-}
-
-function CustomerCard({ customer }) {
-  return (
-    <Card title="Customer">
-      <DetailRow label="Name" value={customer.fullName} />
-      <DetailRow label="Mobile" value={formatMobile(customer.mobile)} />
-      <DetailRow label="E-mail" value={customer.email} />
-      <DetailRow label="Date of birth" value={formatCalendarDate(customer.dob)} />
-      <DetailRow label={getIdTypeLabel(customer)} value={formatIdNumber(customer)} />
-      <DetailRow label="Address" value={customer.address} isStacked={Boolean(customer.address)} />
-    </Card>
   );
 }
 
@@ -74,35 +67,6 @@ function ProductsCard({ application: { products, preferredProduct } }) {
   );
 }
 
-function NomineeCard({ nominee }) {
-  if (!nominee) return <Card title="Nominee" caption="Not given" />;
-
-  return (
-    <Card title="Nominee">
-      <DetailRow label="Name" value={nominee.name} />
-      <DetailRow label="Relation" value={nominee.relation} />
-      <DetailRow label="Date of birth" value={formatCalendarDate(nominee.dob)} />
-      {nominee.guardianName ? <DetailRow label="Guardian" value={nominee.guardianName} /> : null}
-    </Card>
-  );
-}
-
-function QualificationCard({ application }) {
-  return (
-    <Card title="Qualification">
-      <DetailRow label="Occupation" value={application.occupation} />
-      <DetailRow label="Monthly income" value={INCOME_BAND_LABELS[application.incomeBand]?.label} />
-      <DetailRow label="Initial deposit" value={formatMoney(application.initialDeposit)} />
-      {application.accountType === 'current' && (
-        <>
-          <DetailRow label="Business name" value={application.businessName} />
-          <DetailRow label="Business type" value={application.businessType} />
-        </>
-      )}
-    </Card>
-  );
-}
-
 function KycCard({ account: { status, kycRef, kycVerifiedAt }, timeZone }) {
   const isVerified = isKycVerified(status);
   const hasResult = isVerified || status === 'kyc_failed';
@@ -110,9 +74,7 @@ function KycCard({ account: { status, kycRef, kycVerifiedAt }, timeZone }) {
   return (
     <Card title="KYC">
       <DetailRow label="Result" value={isVerified ? 'Verified' : UNVERIFIED_KYC_RESULTS[status]} />
-      {isVerified && (
-        <DetailRow label="Verified on" value={formatDateTime(kycVerifiedAt, timeZone)} />
-      )}
+      {isVerified && <DetailRow label="Checked" value={formatDateTime(kycVerifiedAt, timeZone)} />}
       {hasResult && kycRef ? <DetailRow label="Reference" value={kycRef} /> : null}
     </Card>
   );

@@ -5,7 +5,7 @@ import { joinDetails, maskIdNumber } from '../../formatting';
 export const STEP_COUNT = Object.keys(STEP_TITLES).length;
 
 export function getCustomerName({ customer }) {
-  return customer.fullName.trim() || 'No name yet';
+  return customer.fullName.trim() || 'Unnamed draft';
 }
 
 export function getAccountTypeLabel({ accountType }) {

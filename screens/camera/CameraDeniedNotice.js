@@ -4,8 +4,8 @@ import { Notice } from '../../components';
 import { useServices } from '../../context/ServicesContext';
 
 const INSTRUCTION = Platform.select({
-  ios: 'To use it later, open Settings and turn on Camera.',
-  default: 'To use it later, open Settings, tap Permissions and allow Camera.',
+  ios: 'To use the camera, open Settings and turn on Camera.',
+  default: 'To use the camera, open Settings, tap Permissions and allow Camera.',
 });
 
 /** @param {string} props.alternative A sentence that says how to carry on without the camera. */

@@ -34,7 +34,7 @@ export function ConfirmKitSheet({ account, kit, onConfirm, onClose }) {
         <Notice
           tone="danger"
           title="Keep the kit for now"
-          message={`${getErrorMessage(error)} Trying again never issues it twice.`}
+          message={`${getErrorMessage(error)} A kit is never issued twice.`}
         />
       )}
       <KitNumberCard kitNumber={kit.kitNumber} isIssued={false} />

@@ -80,9 +80,7 @@ function KitIssueForm({ account, refreshAccount, navigation }) {
       <ScreenBody onRefresh={refreshAccount}>
         <PreconditionNotice account={account} onShowAccount={showAccount} />
         <Card>
-          {camera.isDenied && (
-            <CameraDeniedNotice alternative="Enter the kit number, or choose it from your kits." />
-          )}
+          {camera.isDenied && <CameraDeniedNotice alternative="Enter or choose the kit instead." />}
           {camera.canOpen && (
             <Button
               variant="outline"

@@ -1,31 +1,26 @@
-import { useMemo } from 'react';
+import { useContext, useMemo, useRef } from 'react';
 import { Image, StyleSheet } from 'react-native';
 
-import { AppText, Card, IconTile, Skeleton, SkeletonBlock, Touchable } from '../../components';
+import {
+  AppText,
+  Card,
+  IconTile,
+  ScrollToViewContext,
+  Skeleton,
+  SkeletonBlock,
+  Touchable,
+} from '../../components';
 import { COLORS, RADII, SPACING } from '../../constants/theme';
 
 const TITLE = 'Photo of the ID';
 const PHOTO_HEIGHT = 200;
 
-/** @param [props.onOpenCamera] Omitted when the camera cannot be opened. */
-export function IdPhotoCard({ photo, isLoading, onOpenCamera }) {
-  const source = useMemo(() => photo && { uri: `data:image/jpeg;base64,${photo.base64}` }, [photo]);
-
-  if (photo) {
-    return (
-      <Card title={TITLE} action={onOpenCamera && { title: 'Retake', onPress: onOpenCamera }}>
-        <Image
-          accessible
-          role="img"
-          aria-label="The captured ID"
-          source={source}
-          resizeMode="contain"
-          style={styles.photo}
-        />
-        <AppText variant="caption">All four corners should show, with sharp text.</AppText>
-      </Card>
-    );
-  }
+/**
+ * @param {boolean} props.isNew The photo was just taken, and scrolls into view to be checked.
+ * @param [props.onOpenCamera] Omitted when the camera cannot be opened.
+ */
+export function IdPhotoCard({ photo, isLoading, isNew, onOpenCamera }) {
+  if (photo) return <StoredPhotoCard photo={photo} isNew={isNew} onRetake={onOpenCamera} />;
   if (!onOpenCamera) return null;
 
   return (
@@ -45,6 +40,29 @@ export function IdPhotoCard({ photo, isLoading, onOpenCamera }) {
           </AppText>
         </Touchable>
       )}
+    </Card>
+  );
+}
+
+function StoredPhotoCard({ photo, isNew, onRetake }) {
+  const scrollToView = useContext(ScrollToViewContext);
+  const cardRef = useRef(null);
+  const revealCard = () => cardRef.current && scrollToView(cardRef.current);
+  const source = useMemo(() => ({ uri: `data:image/jpeg;base64,${photo.base64}` }), [photo]);
+
+  // A phone's photo is upright with the ID in its middle, so cropping shows the ID larger.
+  return (
+    <Card ref={cardRef} title={TITLE} action={onRetake && { title: 'Retake', onPress: onRetake }}>
+      <Image
+        accessible
+        role="img"
+        aria-label="The captured ID"
+        source={source}
+        resizeMode="cover"
+        style={styles.photo}
+        onLoad={isNew ? revealCard : undefined}
+      />
+      <AppText variant="caption">All four corners should show, with sharp text.</AppText>
     </Card>
   );
 }

@@ -113,18 +113,19 @@ function AccountKyc({ account, navigation }) {
         <IdDetailsCard customer={account.customer} onEdit={editDetails} />
         {camera.isDenied && (
           <Card>
-            <CameraDeniedNotice alternative="You can verify with the ID number alone." />
             <FormIdNumberField
               form={form}
               name="idNumber"
               idType={account.customer.idType}
-              helperText="Type it as it is printed on the ID."
+              helperText="Check it against the ID, and correct it if needed."
             />
+            <CameraDeniedNotice alternative="You can verify with the ID number alone." />
           </Card>
         )}
         <IdPhotoCard
           photo={photo}
           isLoading={isPhotoLoading}
+          isNew={hasNewPhoto}
           onOpenCamera={camera.canOpen ? camera.open : undefined}
         />
       </ScreenBody>
@@ -142,7 +143,12 @@ function AccountKyc({ account, navigation }) {
             />
           </>
         ) : (
-          <Button {...editAction} />
+          <>
+            <AppText variant="caption" align="center">
+              Correct the details, or take a new photo.
+            </AppText>
+            <Button {...editAction} />
+          </>
         )}
       </ActionBar>
     </Screen>
