@@ -6,7 +6,6 @@ import fc from 'fast-check';
 import { encodeCursor } from '../src/database/paging.js';
 import { createApplicationValues, setUpServer } from './support/index.js';
 import { openApiDocument } from './support/openapi-contract.js';
-import { createCompletionBody } from './support/payloads.js';
 import { ALL_WRITES } from './support/write-requests.js';
 
 const SEED = Number(process.env.PROPERTY_SEED ?? 20270111);
@@ -81,10 +80,8 @@ const VALID_REQUESTS = {
   }),
   'post /mobile-lookups': () => ({ body: { mobile: '9000012345' } }),
   'put /drafts/{id}': () => ({ body: { version: 0, ...createApplicationValues() } }),
-  'patch /follow-ups/{id}': async (...parameters) => ({
-    ...(await ALL_WRITES['patch /follow-ups/{id}'](...parameters)),
-    body: createCompletionBody(),
-  }),
+  'post /follow-ups': ALL_WRITES['post /follow-ups on a lead'],
+  'patch /follow-ups/{id}': ALL_WRITES['patch /follow-ups/{id} with next'],
 };
 
 async function createValidRequest(method, template) {
@@ -117,6 +114,17 @@ async function sendRequest(method, template, { path, query, header, body, rawBod
 
 for (const [template, operations] of Object.entries(openApiDocument.paths)) {
   for (const [method, operation] of Object.entries(operations)) {
+    if (method !== 'get') {
+      test(`${method.toUpperCase()} ${template} accepts its request before mutation`, async () => {
+        const status = await sendRequest(
+          method,
+          template,
+          await createValidRequest(method, template),
+        );
+        assert.ok(status < 300, `Status ${status}`);
+      });
+    }
+
     test(`${method.toUpperCase()} ${template} answers no malformed request with a 5xx`, async () => {
       const { arbitrary, partCount } = createMutationArbitrary(operation);
       const mutationsArbitrary = fc.array(arbitrary, { minLength: 1, maxLength: 2 });
