@@ -4,6 +4,7 @@ import { RADII, SPACING, TONES } from '../constants/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
+import { useIosAnnouncement } from './useIosAnnouncement';
 
 const DEFAULT_ICONS = {
   info: 'info',
@@ -19,10 +20,12 @@ const DEFAULT_ICONS = {
  */
 export function Notice({ tone = 'info', icon, title, message, action, style, children }) {
   const { text, fill } = TONES[tone];
+  const isAlert = tone === 'danger';
+  useIosAnnouncement(isAlert && [title, message].filter(Boolean).join('. '));
 
   return (
     <View
-      role={tone === 'danger' ? 'alert' : 'status'}
+      role={isAlert ? 'alert' : 'status'}
       aria-live="polite"
       style={[styles.notice, { backgroundColor: fill }, style]}
     >

@@ -1,10 +1,11 @@
-import { createContext, useContext, useState } from 'react';
+import { createContext, useContext, useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, SPACING } from '../constants/theme';
 import { ScrollArea } from './ScrollArea';
+import { SheetHost } from './SheetHost';
 import { useRefreshControl } from './useRefreshControl';
 
 // Room below the caret for the rest of the input and a two-line error.
@@ -20,7 +21,9 @@ export function Screen({ style, children }) {
   return (
     <SetActionBarHeightContext value={setActionBarHeight}>
       <ActionBarHeightContext value={actionBarHeight}>
-        <View style={[styles.screen, style]}>{children}</View>
+        <View style={[styles.screen, style]}>
+          <SheetHost>{children}</SheetHost>
+        </View>
       </ActionBarHeightContext>
     </SetActionBarHeightContext>
   );
@@ -36,17 +39,21 @@ export function Screen({ style, children }) {
 export function ScreenBody({ header, onRefresh, contentStyle, children }) {
   const insets = useSafeAreaInsets();
   const actionBarHeight = useContext(ActionBarHeightContext);
-  const refreshControl = useRefreshControl(onRefresh);
+  const refreshControl = useRefreshControl(
+    onRefresh,
+    header && { tintColor: COLORS.onHeader, progressViewOffset: insets.top },
+  );
   const [isScrolled, setIsScrolled] = useState(false);
   const paddingBottom = SPACING.lg + (actionBarHeight > 0 ? 0 : insets.bottom);
 
   return (
     <View style={styles.body}>
+      {header && <View style={[StyleSheet.absoluteFill, styles.overscrollBackground]} />}
       <ScrollArea
         component={KeyboardAwareScrollView}
         bottomOffset={actionBarHeight + FOCUSED_FIELD_CLEARANCE}
         refreshControl={refreshControl}
-        bounces={!header}
+        contentContainerStyle={styles.scrollContent}
         tabIndex={0}
         onScroll={
           header ? (event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0) : undefined
@@ -69,16 +76,19 @@ export function ScreenBody({ header, onRefresh, contentStyle, children }) {
 export function ActionBar({ secondary, children }) {
   const insets = useSafeAreaInsets();
   const setActionBarHeight = useContext(SetActionBarHeightContext);
+  const [height, setHeight] = useState(0);
+
+  useLayoutEffect(() => {
+    setActionBarHeight(height);
+    return () => setActionBarHeight(0);
+  }, [height, setActionBarHeight]);
 
   return (
     <KeyboardStickyView
       offset={{ opened: insets.bottom }}
       style={[styles.actionBar, { paddingBottom: insets.bottom }]}
     >
-      <View
-        style={styles.actions}
-        onLayout={(event) => setActionBarHeight(event.nativeEvent.layout.height)}
-      >
+      <View style={styles.actions} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
         {secondary}
         <View style={styles.mainActions}>{children}</View>
       </View>
@@ -89,6 +99,9 @@ export function ActionBar({ secondary, children }) {
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: COLORS.page },
   body: { flex: 1 },
+  // Shows above a scrolling header while iOS bounces, which its pull to refresh depends on.
+  overscrollBackground: { bottom: '50%', backgroundColor: COLORS.primary },
+  scrollContent: { flexGrow: 1, backgroundColor: COLORS.page },
   content: { gap: SPACING.md, padding: SPACING.lg },
   statusBarBackground: {
     position: 'absolute',

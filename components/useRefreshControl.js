@@ -6,8 +6,10 @@ import { useAsyncAction } from './useAsyncAction';
 /**
  * Returns a `refreshControl` element, or undefined without `onRefresh`. It spins only for the
  * promise that a pull started, never for a background refetch.
+ *
+ * @param {object} [controlProps] Further props of `RefreshControl`.
  */
-export function useRefreshControl(onRefresh) {
+export function useRefreshControl(onRefresh, controlProps) {
   const { isPending, runAction } = useAsyncAction(async () => onRefresh());
   if (!onRefresh) return undefined;
 
@@ -17,6 +19,7 @@ export function useRefreshControl(onRefresh) {
       onRefresh={runAction}
       colors={[COLORS.link]}
       tintColor={COLORS.link}
+      {...controlProps}
     />
   );
 }

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { COLORS, TONES } from '../../constants/theme';
 import { AppText } from '../AppText';
+import { useIosAnnouncement } from '../useIosAnnouncement';
 
 /**
  * A label above `children`, and one message below: `error`, else `warning`, else `helperText`.
@@ -25,6 +26,8 @@ export function Field({ ref, label, labelHint, error, warning, helperText, style
 }
 
 function FieldMessage({ error, warning, helperText }) {
+  useIosAnnouncement(!error && warning);
+
   if (error) {
     return (
       <AppText role="alert" variant="captionStrong" color={COLORS.danger}>
@@ -34,9 +37,11 @@ function FieldMessage({ error, warning, helperText }) {
   }
   if (warning) {
     return (
-      <AppText aria-live="polite" variant="captionStrong" color={TONES.warning.text}>
-        {warning}
-      </AppText>
+      <View aria-live="polite" collapsable={false}>
+        <AppText variant="captionStrong" color={TONES.warning.text}>
+          {warning}
+        </AppText>
+      </View>
     );
   }
   return helperText ? <AppText variant="caption">{helperText}</AppText> : null;

@@ -6,7 +6,7 @@ import { DiscardSheet } from './useDiscardGuard';
 
 /**
  * A `BottomSheet` that asks before it closes a changed `form`. The question replaces the sheet,
- * because iOS cannot stack sibling modals; `form` keeps its values meanwhile.
+ * and `form` keeps its values meanwhile.
  */
 export function FormSheet({ form, onClose, ...sheetProps }) {
   const { isDirty } = useFormState({ control: form.control });

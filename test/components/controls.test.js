@@ -1,7 +1,15 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 
-import { Button, ChipGroup, FilterChip, ListCard, SearchField, TextField } from '../../components';
+import {
+  Button,
+  ChipGroup,
+  FilterChip,
+  ListCard,
+  Screen,
+  SearchField,
+  TextField,
+} from '../../components';
 import { SEARCH_DEBOUNCE_MS } from '../../components/SearchField';
 import { createOptions, PRIORITY_LABELS } from '../../constants/labels';
 
@@ -69,7 +77,7 @@ describe('FilterChip', () => {
     [null, 'High', 'Priority: High'],
     ['high', 'All', 'Priority'],
   ])('from %p, choosing %s names the chip %p', (initialValue, optionLabel, expectedName) => {
-    render(<PriorityFilter initialValue={initialValue} />);
+    render(<PriorityFilter initialValue={initialValue} />, { wrapper: Screen });
     fireEvent.press(screen.getByRole('button'));
     fireEvent.press(screen.getByRole('radio', { name: optionLabel }));
     expect(screen.getByRole('button')).toHaveAccessibleName(expectedName);

@@ -11,6 +11,7 @@ import {
   FormMobileField,
   FormNameField,
   FormSelect,
+  Screen,
   ScreenBody,
   useValidatedForm,
 } from '../../components';
@@ -111,7 +112,7 @@ test('submits the cleaned values', async () => {
 
 test('submits the option chosen in a select', async () => {
   const onSubmit = jest.fn();
-  render(<LeadForm values={VALID_VALUES} onSubmit={onSubmit} />);
+  render(<LeadForm values={VALID_VALUES} onSubmit={onSubmit} />, { wrapper: Screen });
   fireEvent.press(screen.getByRole('button', { name: 'Source: Walk-in' }));
   await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'Referral' })));
   await pressSave();

@@ -1,7 +1,17 @@
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
-import { Modal } from 'react-native';
+import { useState } from 'react';
+import { AccessibilityInfo, Modal, Platform, ScrollView, TextInput } from 'react-native';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
 
-import { AppText, BottomSheet, ErrorBoundary, showToast, ToastHost } from '../../components';
+import {
+  AppText,
+  BottomSheet,
+  ErrorBoundary,
+  Notice,
+  Screen,
+  showToast,
+  ToastHost,
+} from '../../components';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -13,17 +23,95 @@ describe('BottomSheet', () => {
     ["Android's back button", () => fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose')],
   ])('closes by %s', (_title, closeSheet) => {
     const onClose = jest.fn();
-    render(<BottomSheet isVisible title="Status" onClose={onClose} />);
+    render(<BottomSheet isVisible title="Status" onClose={onClose} />, { wrapper: Screen });
     closeSheet();
     expect(onClose).toHaveBeenCalledTimes(1);
   });
+
+  test('takes over the modal of the sheet that it replaces', () => {
+    render(<BottomSheet key="menu" title="More actions" />, { wrapper: Screen });
+    const modal = screen.UNSAFE_getByType(Modal).instance;
+
+    screen.rerender(<BottomSheet key="delete" title="Delete this lead?" />);
+
+    expect(screen.UNSAFE_getByType(Modal).instance).toBe(modal);
+    expect(screen.getByRole('heading')).toHaveTextContent('Delete this lead?');
+  });
+
+  test('scrolls to the focused input once the keyboard has opened', () => {
+    const input = { measureLayout: (_ancestor, callback) => callback(0, 300) };
+    jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValueOnce(input);
+    render(
+      <BottomSheet title="Add follow-up">
+        <TextInput />
+      </BottomSheet>,
+      { wrapper: Screen },
+    );
+    const [, emitKeyboardEvent] = KeyboardEvents.addListener.mock.calls.findLast(
+      ([eventName]) => eventName === 'keyboardDidShow',
+    );
+
+    emitKeyboardEvent();
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 276, animated: true });
+  });
+});
+
+describe('a BottomSheet inside another', () => {
+  function InnerSheet() {
+    const [isVisible, setIsVisible] = useState(true);
+    return <BottomSheet isVisible={isVisible} title="Inner" onClose={() => setIsVisible(false)} />;
+  }
+
+  function NestedSheets({ isVisible = true }) {
+    return (
+      <Screen>
+        <BottomSheet isVisible={isVisible} title="Outer">
+          <InnerSheet />
+        </BottomSheet>
+      </Screen>
+    );
+  }
+
+  test('opens no second modal', () => {
+    render(<NestedSheets />);
+    expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+  });
+
+  test('hides the outer sheet', () => {
+    render(<NestedSheets />);
+    expect(screen.getByRole('heading')).toHaveTextContent('Inner');
+  });
+
+  test("returns to the outer sheet on Android's back button", () => {
+    render(<NestedSheets />);
+    fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+    expect(screen.getByRole('heading')).toHaveTextContent('Outer');
+  });
+
+  test('closes with the outer sheet', () => {
+    render(<NestedSheets />);
+    screen.rerender(<NestedSheets isVisible={false} />);
+    expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+  });
+});
+
+test('a danger Notice is announced on iOS, which has no live regions', () => {
+  AccessibilityInfo.announceForAccessibility.mockClear();
+
+  render(<Notice tone="danger" message="Invalid credentials" />);
+
+  const expectedCalls = Platform.select({ ios: [['Invalid credentials']], android: [] });
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual(expectedCalls);
 });
 
 describe('toast', () => {
   function Host({ isSheetVisible }) {
     return (
       <>
-        <BottomSheet isVisible={isSheetVisible} title="Status" />
+        <Screen>
+          <BottomSheet isVisible={isSheetVisible} title="Status" />
+        </Screen>
         <ToastHost />
       </>
     );
