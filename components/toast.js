@@ -4,7 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
-import { COLORS, DURATIONS_MS, RADII, SHADOWS, SPACING } from '../constants/theme';
+import { COLORS, DURATIONS_MS, RADII, SHADOWS, SIZES, SPACING } from '../constants/theme';
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
 
@@ -13,6 +13,9 @@ const TOAST_TYPES = {
   info: { icon: 'info', tone: 'info', durationMs: 4000 },
   error: { icon: 'alert-circle', tone: 'danger', durationMs: 6000 },
 };
+
+// Clears the header's title row, which holds the back button.
+const TOP_OFFSET = SPACING.md + SIZES.touchTarget + SPACING.sm;
 
 /** The `setIsActive` function of each mounted host, oldest first. */
 const hosts = [];
@@ -60,7 +63,7 @@ function activateNewestHost() {
 }
 
 /**
- * Mount once after the navigator; each sheet mounts its own. Only the newest host renders, because
+ * Mount once after the navigator; `SheetHost` mounts another. Only the newest host renders, because
  * the library would use whichever rendered last, even one that a sheet covers.
  */
 export function ToastHost() {
@@ -90,7 +93,7 @@ function ActiveToastHost() {
   return (
     <Toast
       config={TOAST_CONFIG}
-      topOffset={insets.top + SPACING.sm}
+      topOffset={insets.top + TOP_OFFSET}
       animationConfig={isMotionReduced ? NO_ANIMATION : SLIDE_ANIMATION}
     />
   );
@@ -107,7 +110,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.notice,
     backgroundColor: COLORS.card,
     ...SHADOWS.floating,
-    // The toast covers the header's buttons, which must stay usable.
+    // The controls that the toast covers must stay usable.
     pointerEvents: 'none',
   },
   message: { flex: 1 },
