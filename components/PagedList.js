@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,6 +10,12 @@ import { LoadErrorCard, StateCard } from './StateCard';
 import { useRefreshControl } from './useRefreshControl';
 
 const NO_ITEMS = [];
+// About one screen of the shortest rows. More are mounted after the first paint, in batches.
+const INITIAL_ROW_COUNT = 7;
+const BATCH_ROW_COUNT = 5;
+// Past this offset, a row that is added or removed above must not move the rows in view.
+const MIN_ANCHORED_OFFSET = 400;
+const SCROLL_ANCHOR = { minIndexForVisible: 0 };
 
 /**
  * A virtualized list with its loading, empty, no-matches, error and offline states. Keep
@@ -42,6 +49,7 @@ export function PagedList({
 }) {
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
+  const [isAnchored, setIsAnchored] = useState(false);
   const paddingBottom = hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : SPACING.lg + insets.bottom;
   const hasRefreshFailed = Boolean(error) && items.length > 0 && !isFetchNextPageError;
   const canLoadMore = hasNextPage && !isFetchingNextPage && !isFetchNextPageError;
@@ -82,16 +90,31 @@ export function PagedList({
       ListHeaderComponent={renderHeader()}
       ListEmptyComponent={<View>{renderPlaceholder()}</View>}
       ListFooterComponent={renderFooter()}
+      ListFooterComponentStyle={styles.footer}
+      ItemSeparatorComponent={RowSeparator}
       refreshControl={refreshControl}
       onEndReached={canLoadMore ? () => onLoadMore() : undefined}
       onEndReachedThreshold={1}
-      windowSize={9}
+      onScroll={(event) => setIsAnchored(event.nativeEvent.contentOffset.y > MIN_ANCHORED_OFFSET)}
+      maintainVisibleContentPosition={isAnchored ? SCROLL_ANCHOR : undefined}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      maxToRenderPerBatch={BATCH_ROW_COUNT}
+      windowSize={7}
+      // Mounted rows then render again only when their item or `renderItem` changes.
+      strictMode
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       tabIndex={0}
       contentContainerStyle={[styles.content, { paddingBottom }]}
       {...listProps}
     />
   );
+}
+
+// Not the container's `gap`: when the edge of its window falls between two rows, FlatList mounts
+// every remaining row. A separator counts as part of its row.
+function RowSeparator() {
+  return <View style={styles.separator} />;
 }
 
 function RetryNotice({ message, onRetry }) {
@@ -100,7 +123,9 @@ function RetryNotice({ message, onRetry }) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.md, padding: SPACING.lg },
-  header: { gap: SPACING.md },
+  content: { padding: SPACING.lg },
+  header: { gap: SPACING.md, marginBottom: SPACING.md },
+  separator: { height: SPACING.md },
+  footer: { marginTop: SPACING.md },
   spinner: { padding: SPACING.md },
 });

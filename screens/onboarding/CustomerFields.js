@@ -49,7 +49,6 @@ function IdentityCard({ form }) {
 export function CustomerFields({ form, excludedIds }) {
   const { today } = useBankCalendar();
 
-  // The number pad has no return key on iOS.
   function advanceFromBirthDate(text) {
     if (parseAdultBirthDate(text, today).error) return;
     focusFirstEmptyField(form, ['customer.mobile', 'customer.address']);
