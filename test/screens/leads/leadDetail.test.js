@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { ROUTES } from '../../../navigation/routes';
 import { renderApp, startFakeServer } from '../../support';
@@ -27,6 +27,16 @@ test.each([
   await pressButton(app, label);
 
   expect(openUrl).toHaveBeenLastCalledWith(expectedUrl);
+});
+
+test('a call that does not start is an error except on iOS, where the agent cancelled', async () => {
+  jest.spyOn(Linking, 'openURL').mockRejectedValueOnce(new Error('Unable to open URL'));
+  const app = await openLeadDetail(server, server.createLead());
+
+  await pressButton(app, 'Call');
+
+  const expectedToastCount = Platform.select({ ios: 0, android: 1 });
+  expect(screen.queryAllByText('This phone cannot make calls.')).toHaveLength(expectedToastCount);
 });
 
 test("a colleague's lead names its owner and has no write actions", async () => {
