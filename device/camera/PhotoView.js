@@ -1,6 +1,11 @@
 import { CameraView } from 'expo-camera';
 import { useImperativeHandle, useRef } from 'react';
+import { Platform } from 'react-native';
 import { compressPhoto } from './compressPhoto';
+
+// Android otherwise decodes the sensor's largest picture, 48 MB at 12 megapixels, and then a rotated
+// copy. It falls back to the nearest supported size. iOS accepts only its own presets.
+const PICTURE_SIZE = Platform.select({ android: '2048x1536' });
 
 /**
  * The back camera's live picture. It runs while mounted and takes no children. After `onReady`,
@@ -25,6 +30,7 @@ export function PhotoView({ ref, style, onReady, onError, isTorchOn = false }) {
     <CameraView
       ref={cameraRef}
       style={style}
+      pictureSize={PICTURE_SIZE}
       enableTorch={isTorchOn}
       onCameraReady={onReady}
       onMountError={({ message }) => onError?.(new Error(message))}

@@ -1,5 +1,5 @@
 import { useCameraPermissions } from 'expo-camera';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { appState } from '../appState';
 
 /**
@@ -10,7 +10,8 @@ import { appState } from '../appState';
  *   requestPermission: () => Promise<unknown> }}
  */
 export function usePermission() {
-  const [permission, requestPermission, refreshPermission] = useCameraPermissions();
+  const [permission, askForPermission, refreshPermission] = useCameraPermissions();
+  const [hasAsked, setHasAsked] = useState(false);
 
   // The agent may have changed the permission in Settings.
   useEffect(
@@ -21,9 +22,13 @@ export function usePermission() {
     [refreshPermission],
   );
 
-  return {
-    status: permission?.status ?? 'loading',
-    canAskAgain: permission?.canAskAgain ?? true,
-    requestPermission,
-  };
+  async function requestPermission() {
+    await askForPermission();
+    setHasAsked(true);
+  }
+
+  const { status = 'loading', canAskAgain = true } = permission ?? {};
+  // Android also reports `denied` once a grant of "Only this time" has expired.
+  const needsPrompt = status === 'denied' && canAskAgain && !hasAsked;
+  return { status: needsPrompt ? 'undetermined' : status, canAskAgain, requestPermission };
 }

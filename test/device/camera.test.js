@@ -1,6 +1,7 @@
 import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
 import { useCameraPermissions } from 'expo-camera';
 import { createRef } from 'react';
+import { Platform } from 'react-native';
 import { camera } from '../../device/camera';
 import { emitAppState } from './appStateEvents';
 
@@ -61,6 +62,13 @@ describe('PhotoView', () => {
     const base64 = await capturePhoto({ bytesPerPixel: 0.5 });
 
     expect(Buffer.from(base64, 'base64').length).toBeLessThanOrEqual(400_000);
+  });
+
+  test('asks only Android for a smaller picture', () => {
+    render(<camera.PhotoView />);
+
+    const expectedSize = Platform.select({ android: '2048x1536', ios: undefined });
+    expect(screen.getByTestId('camera').props.pictureSize).toBe(expectedSize);
   });
 
   test('limits the height of a portrait picture', async () => {
@@ -142,6 +150,19 @@ describe('usePermission', () => {
     const permission = { status: 'denied', canAskAgain: false };
 
     expect(renderPermission(permission)).toMatchObject(permission);
+  });
+
+  test('is undetermined after a one-time grant has expired', () => {
+    expect(renderPermission({ status: 'denied', canAskAgain: true }).status).toBe('undetermined');
+  });
+
+  test('is denied after the agent refuses the prompt', async () => {
+    useCameraPermissions.mockReturnValue([{ status: 'denied', canAskAgain: true }, jest.fn()]);
+    const { result } = renderHook(camera.usePermission);
+
+    await act(result.current.requestPermission);
+
+    expect(result.current.status).toBe('denied');
   });
 
   test('reads the permission again when the app returns from Settings', () => {
