@@ -3,9 +3,6 @@
 -- Timestamps have millisecond precision, so that a keyset cursor survives a JavaScript Date.
 -- search_name holds normalizeSearchText(full_name) of @swagat/rules.
 
-CREATE EXTENSION IF NOT EXISTS pg_trgm;
-CREATE EXTENSION IF NOT EXISTS btree_gin;
-
 -- Reference data and sign-in
 
 CREATE TABLE branches (
@@ -87,19 +84,22 @@ CREATE TABLE leads (
   updated_at timestamptz(3) NOT NULL,
   CHECK ((status = 'converted') = (converted_at IS NOT NULL))
 );
--- The included columns let filtered counts use index-only scans.
-CREATE INDEX leads_agent_page_idx ON leads (agent_id, created_at, id) INCLUDE (status, priority);
+-- The included columns let searches and filtered counts use index-only scans. Such a scan of one
+-- branch is faster than a trigram index, whose entries for a common name span the whole bank.
+CREATE INDEX leads_agent_page_idx ON leads (agent_id, created_at, id)
+  INCLUDE (branch_id, status, priority, search_name, mobile);
 CREATE INDEX leads_branch_page_idx ON leads (branch_id, created_at, id)
-  INCLUDE (status, priority, agent_id);
+  INCLUDE (agent_id, status, priority, search_name, mobile);
 CREATE INDEX leads_agent_converted_idx ON leads (agent_id, converted_at)
   WHERE converted_at IS NOT NULL;
 CREATE INDEX leads_branch_converted_idx ON leads (branch_id, converted_at) INCLUDE (agent_id)
   WHERE converted_at IS NOT NULL;
 CREATE INDEX leads_mobile_idx ON leads (mobile);
--- Without fastupdate there is no pending list, which every search would have to scan.
-CREATE INDEX leads_search_idx ON leads
-  USING gin (agent_id, branch_id, search_name gin_trgm_ops, mobile gin_trgm_ops)
-  WITH (fastupdate = off);
+-- Tells the planner that a condition on branch_id does not narrow one on agent_id.
+CREATE STATISTICS leads_owner_statistics (dependencies) ON agent_id, branch_id FROM leads;
+-- An index-only scan reads the table for each page that has changed since the last vacuum.
+ALTER TABLE leads
+  SET (autovacuum_vacuum_scale_factor = 0.01, autovacuum_vacuum_insert_scale_factor = 0.01);
 
 CREATE TABLE lead_status_events (
   id uuid NOT NULL DEFAULT gen_random_uuid(),
@@ -177,9 +177,9 @@ CREATE TABLE accounts (
   CHECK ((status = 'active') = (activated_at IS NOT NULL))
 );
 CREATE INDEX accounts_agent_page_idx ON accounts (agent_id, submitted_at, id)
-  INCLUDE (status, account_type, products);
+  INCLUDE (branch_id, status, account_type, products, search_name, mobile);
 CREATE INDEX accounts_branch_page_idx ON accounts (branch_id, submitted_at, id)
-  INCLUDE (status, account_type, products, agent_id);
+  INCLUDE (agent_id, status, account_type, products, search_name, mobile);
 CREATE INDEX accounts_agent_pending_idx ON accounts (agent_id, submitted_at, id)
   WHERE status <> 'active';
 CREATE INDEX accounts_branch_pending_idx ON accounts (branch_id, submitted_at, id)
@@ -190,9 +190,9 @@ CREATE INDEX accounts_branch_activated_idx ON accounts (branch_id, activated_at)
   INCLUDE (products, agent_id) WHERE activated_at IS NOT NULL;
 CREATE INDEX accounts_submitted_idx ON accounts (submitted_at, id);
 CREATE INDEX accounts_mobile_idx ON accounts (mobile);
-CREATE INDEX accounts_search_idx ON accounts
-  USING gin (agent_id, branch_id, search_name gin_trgm_ops, mobile gin_trgm_ops)
-  WITH (fastupdate = off);
+CREATE STATISTICS accounts_owner_statistics (dependencies) ON agent_id, branch_id FROM accounts;
+ALTER TABLE accounts
+  SET (autovacuum_vacuum_scale_factor = 0.01, autovacuum_vacuum_insert_scale_factor = 0.01);
 
 -- agent_id and created_at record who confirmed the customer's consent, and when.
 CREATE TABLE kyc_attempts (

@@ -1,7 +1,7 @@
 import { STEPS } from '@swagat/rules';
 import { matchScope } from '../auth/scope.js';
 import { buildOrderBy, createTimeOrder, queryPage } from '../database/paging.js';
-import { queryRows, raw, sql } from '../database/sql.js';
+import { queryRows, raw, selectIsoTime, sql } from '../database/sql.js';
 import { revealIdNumber } from '../encryption/id-numbers.js';
 import { matchRange, matchSearch } from '../records/filters.js';
 
@@ -26,11 +26,15 @@ export const ACCOUNT_COLUMNS = sql`
   products, preferred_product AS "preferredProduct", nominee, occupation,
   income_band AS "incomeBand", initial_deposit::float8 AS "initialDeposit",
   business_name AS "businessName", business_type AS "businessType", notes,
-  kyc_ref AS "kycRef", kyc_reason AS "kycReason", kyc_verified_at AS "kycVerifiedAt",
+  kyc_ref AS "kycRef", kyc_reason AS "kycReason",
+  ${selectIsoTime('kyc_verified_at')} AS "kycVerifiedAt",
   (SELECT id FROM instakits WHERE account_id = accounts.id) AS "instakitId",
   (SELECT kit_number FROM instakits WHERE account_id = accounts.id) AS "kitNumber",
-  accounts.version, accounts.created_at AS "createdAt", accounts.updated_at AS "updatedAt",
-  submitted_at AS "submittedAt", activated_at AS "activatedAt"`;
+  accounts.version,
+  ${selectIsoTime('accounts.created_at')} AS "createdAt",
+  ${selectIsoTime('accounts.updated_at')} AS "updatedAt",
+  ${selectIsoTime('submitted_at')} AS "submittedAt",
+  ${selectIsoTime('activated_at')} AS "activatedAt"`;
 
 export function queryAccountPage(database, caller, query) {
   const { search, accountType, productId, status, submittedRange, activatedRange } = query;
@@ -46,6 +50,7 @@ export function queryAccountPage(database, caller, query) {
       submittedRange && matchRange('submitted_at', submittedRange),
       activatedRange && matchRange('activated_at', activatedRange),
     ],
+    isSearch: Boolean(search),
     order: ACCOUNT_ORDER,
     limit: query.limit,
     cursor: query.cursor,

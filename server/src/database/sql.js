@@ -33,6 +33,14 @@ export function joinConditions(conditions) {
   return join(conditions.filter(Boolean), ' AND ');
 }
 
+/**
+ * Selects the timestamp `expression` as ISO text, for a response. Parsing it into a Date and
+ * serializing that would take a quarter of the CPU time of a page.
+ */
+export function selectIsoTime(expression) {
+  return raw(`to_char(${expression} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`);
+}
+
 /** `table` and the keys of `row` are identifiers: they must not come from a request. */
 export function buildInsert(table, row) {
   const columnList = raw(Object.keys(row).join(', '));

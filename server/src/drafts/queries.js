@@ -1,6 +1,6 @@
 import { matchScope } from '../auth/scope.js';
 import { buildOrderBy, createTimeOrder, queryPage } from '../database/paging.js';
-import { queryRow, queryRows, sql } from '../database/sql.js';
+import { queryRow, queryRows, selectIsoTime, sql } from '../database/sql.js';
 import { revealIdNumber } from '../encryption/id-numbers.js';
 import { matchSearch } from '../records/filters.js';
 import { deleteRecords } from '../records/queries.js';
@@ -18,7 +18,9 @@ const DRAFT_COLUMNS = sql`
   (SELECT name FROM branches WHERE id = drafts.branch_id) AS "branchName",
   lead_id AS "leadId", 'draft' AS status, current_step AS "currentStep",
   form_values AS "formValues", id_number_last4 AS "idNumberLast4",
-  version, created_at AS "createdAt", updated_at AS "updatedAt"`;
+  version,
+  ${selectIsoTime('created_at')} AS "createdAt",
+  ${selectIsoTime('updated_at')} AS "updatedAt"`;
 
 function convertToDraft({ formValues, idNumberLast4, ...row }) {
   return { ...row, ...formValues, customer: { ...formValues.customer, idNumberLast4 } };

@@ -1,6 +1,6 @@
 import { matchScope } from '../auth/scope.js';
 import { buildOrderBy, createTimeOrder, queryPage } from '../database/paging.js';
-import { queryRows, sql } from '../database/sql.js';
+import { queryRows, selectIsoTime, sql } from '../database/sql.js';
 
 export const FOLLOW_UP_ORDER = createTimeOrder({
   table: 'follow_ups',
@@ -17,8 +17,9 @@ export const SELECT_FOLLOW_UPS = sql`
     CASE WHEN lead_id IS NULL THEN 'account' ELSE 'lead' END AS "targetType",
     coalesce(lead_id, draft_id, account_id) AS "targetId",
     customer.full_name AS "customerName", customer.mobile AS "customerMobile",
-    due_at AS "dueAt", note, done_at IS NOT NULL AS done, outcome, done_at AS "doneAt",
-    version, created_at AS "createdAt"
+    ${selectIsoTime('due_at')} AS "dueAt", note, done_at IS NOT NULL AS done, outcome,
+    ${selectIsoTime('done_at')} AS "doneAt",
+    version, ${selectIsoTime('created_at')} AS "createdAt"
   FROM follow_ups CROSS JOIN LATERAL (
     SELECT full_name, mobile FROM leads WHERE id = follow_ups.lead_id
     UNION ALL

@@ -1,7 +1,7 @@
 import { normalizeSearchText } from '@swagat/rules';
 import { matchScope } from '../auth/scope.js';
 import { buildOrderBy, createTimeOrder, queryPage } from '../database/paging.js';
-import { buildInsert, queryRows, sql } from '../database/sql.js';
+import { buildInsert, queryRows, selectIsoTime, sql } from '../database/sql.js';
 import { matchRange, matchSearch } from '../records/filters.js';
 import { deleteRecords } from '../records/queries.js';
 
@@ -19,17 +19,19 @@ const LEAD_COLUMNS = sql`
   leads.status, leads.product_interest AS "productInterest", leads.notes,
   CASE WHEN leads.status = 'converted' THEN (SELECT id FROM accounts WHERE lead_id = leads.id) END
     AS "convertedAccountId",
-  leads.converted_at AS "convertedAt",
-  (SELECT min(due_at) FROM follow_ups WHERE lead_id = leads.id AND done_at IS NULL)
-    AS "nextFollowUpAt",
-  leads.version, leads.created_at AS "createdAt", leads.updated_at AS "updatedAt"`;
+  ${selectIsoTime('leads.converted_at')} AS "convertedAt",
+  (SELECT ${selectIsoTime('min(due_at)')} FROM follow_ups
+    WHERE lead_id = leads.id AND done_at IS NULL) AS "nextFollowUpAt",
+  leads.version,
+  ${selectIsoTime('leads.created_at')} AS "createdAt",
+  ${selectIsoTime('leads.updated_at')} AS "updatedAt"`;
 
 const STATUS_EVENTS_JSON = sql`
   SELECT coalesce(json_agg(json_build_object(
     'id', events.id, 'leadId', events.lead_id, 'from', from_status, 'to', to_status,
     'byAgentId', by_agent_id, 'byAgentName', (SELECT name FROM agents WHERE id = by_agent_id),
     'note', note,
-    'at', to_char(events.created_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+    'at', ${selectIsoTime('events.created_at')}
   ) ORDER BY sequence_number DESC), '[]')
   FROM lead_status_events AS events WHERE events.lead_id = leads.id`;
 
@@ -64,6 +66,7 @@ export function queryLeadPage(database, caller, query) {
       status && sql`leads.status = ${status}`,
       convertedRange && matchRange('leads.converted_at', convertedRange),
     ],
+    isSearch: Boolean(search),
     order: LEAD_ORDER,
     limit,
     cursor,

@@ -4,7 +4,7 @@ import { countPendingItems, listAccountItems, listFollowUpItems } from './querie
 
 /** Agrees with PostgreSQL's order of (timestamptz, uuid), which the cursor relies on. */
 function compareItems(first, second) {
-  return first.dueAt - second.dueAt || (first.id < second.id ? -1 : 1);
+  return Date.parse(first.dueAt) - Date.parse(second.dueAt) || (first.id < second.id ? -1 : 1);
 }
 
 /** Merges one page of each kind. Both start after the same cursor, `[dueAt, id]`. */

@@ -1,14 +1,8 @@
 import { getPeriodRange, parseSearch } from '@swagat/rules';
 import { raw, sql } from '../database/sql.js';
 
-const TRIGRAM = /[\p{L}\p{N}]{3}/u;
-
 function matchSubstring(column, text) {
-  // For a LIKE pattern without a trigram, PostgreSQL may read the whole trigram index. strpos
-  // cannot use that index, so only the rows in scope are read.
-  if (!TRIGRAM.test(text)) return sql`strpos(${raw(column)}, ${text}) > 0`;
-  const pattern = `%${text.replace(/[\\%_]/g, '\\$&')}%`;
-  return sql`${raw(column)} LIKE ${pattern}`;
+  return sql`strpos(${raw(column)}, ${text}) > 0`;
 }
 
 /** The SQL form of `matchesSearch` in @swagat/rules. Returns null for blank `searchText`. */
