@@ -1,4 +1,3 @@
-import compression from 'compression';
 import express from 'express';
 import helmet from 'helmet';
 import { handleError, rejectUnknownRoute } from './http/error-handler.js';
@@ -16,7 +15,7 @@ function preventCaching(request, response, next) {
 export function createApp(context) {
   const app = express();
   app.disable('etag');
-  app.use(createRequestLogger(context.logger), helmet(), preventCaching, compression());
+  app.use(createRequestLogger(context.logger), helmet(), preventCaching);
   const { trustedProxies } = context.config;
   if (trustedProxies) app.set('trust proxy', trustedProxies).use(requireHttps);
   for (const route of routes) mountRoute(app, route, context);

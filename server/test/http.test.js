@@ -26,6 +26,25 @@ test('responses are not cacheable', async () => {
   assert.equal((await client.get('/leads')).headers['cache-control'], 'no-store');
 });
 
+async function getLeadListEncoding(acceptedEncoding) {
+  const { agent: owner } = await server.signIn();
+  await server.factories.createLead(owner, { notes: 'Call again. '.repeat(100) });
+  const response = await supertest(server.url)
+    .get('/leads')
+    .auth(owner.token, { type: 'bearer' })
+    .set('Accept-Encoding', acceptedEncoding);
+  assert.equal(response.body.totalCount, 1);
+  return response.headers['content-encoding'];
+}
+
+test('a long response is compressed for a client that accepts gzip', async () => {
+  assert.equal(await getLeadListEncoding('br, gzip'), 'gzip');
+});
+
+test('a long response is not compressed for a client that refuses gzip', async () => {
+  assert.equal(await getLeadListEncoding('gzip;q=0'), undefined);
+});
+
 test('an unknown route is a 404 in the error format', async () => {
   assertError(await supertest(server.url).get('/unknown'), 404, 'not_found');
 });

@@ -17,7 +17,7 @@ export function formatEvent(name, data = {}) {
 export function startStream(response, onClose) {
   response.writeHead(200, {
     'Content-Type': 'text/event-stream',
-    // no-transform and X-Accel-Buffering keep compression and proxies from buffering events.
+    // no-transform and X-Accel-Buffering keep proxies from compressing and buffering events.
     'Cache-Control': 'no-store, no-transform',
     'X-Accel-Buffering': 'no',
     // An idle socket would delay the server's shutdown after the stream ends.

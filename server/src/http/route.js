@@ -2,6 +2,7 @@ import express from 'express';
 import { z } from 'zod';
 import { authenticateRequest } from '../auth/authenticate.js';
 import { parseInput } from './parse-input.js';
+import { sendJson } from './send-json.js';
 
 const DEFAULT_BODY_LIMIT_BYTES = 256 * 1024;
 
@@ -69,7 +70,7 @@ export function mountRoute(app, route, context) {
       idempotency: route.isIdempotent ? getIdempotency(request) : undefined,
       response,
     });
-    if (!response.headersSent) response.json(responseBody);
+    if (!response.headersSent) sendJson(request, response, responseBody);
   }
 
   // Authentication comes first, so that an anonymous caller cannot make the server parse a body.

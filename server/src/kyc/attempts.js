@@ -22,6 +22,7 @@ export function getRetryDelayMs({ kycTimeoutMs, kycRetryDelayMs }, ageMs) {
   return kycTimeoutMs + Math.max(kycRetryDelayMs, Math.min(ageMs / 2, MAX_RETRY_PAUSE_MS));
 }
 
+/** Returns `{ status, reason }`, or undefined if the attempt was closed already. */
 function recordOutcome(context, attempt, { status, reference = null, reason = null }) {
   return executeWriteAs(context, ACTOR, {
     action: `kyc.${status}`,
@@ -37,10 +38,14 @@ function recordOutcome(context, attempt, { status, reference = null, reason = nu
       };
       return [await updateRecord(client, 'accounts', account, columns, now)];
     },
+    read: (database, changes) => (changes.length > 0 ? { status, reason } : undefined),
   });
 }
 
-/** Calls the verifier, with no transaction open. After a timeout or fault the attempt stays open. */
+/**
+ * Calls the verifier, with no transaction open. After a timeout or fault the attempt stays open.
+ * @returns `{ status, reason }` if this call closed the attempt.
+ */
 export async function verifyAttempt(context, attempt) {
   const { kycVerifier, keyring, config, logger } = context;
   const verification = {
@@ -54,10 +59,10 @@ export async function verifyAttempt(context, attempt) {
     answer = await kycVerifier.verifyIdentity(verification, { signal });
   } catch (error) {
     logger.warn({ err: error, attemptId: attempt.id }, 'KYC verifier returned no result');
-    return;
+    return undefined;
   }
   const { result: status, reference, reason } = answer;
-  await recordOutcome(context, attempt, { status, reference, reason });
+  return recordOutcome(context, attempt, { status, reference, reason });
 }
 
 /** The background job: expires the attempt, or calls the verifier again. */

@@ -1,5 +1,6 @@
 // The client of the bank's verification service. docs/verification-service.md has the contract.
 import { NOTES_MAX_LENGTH } from '@swagat/rules';
+import { Agent, request } from 'undici';
 import { z } from 'zod';
 import { textSchema } from '../http/schemas.js';
 
@@ -61,8 +62,11 @@ function parseReply(json, expectedAttemptId) {
 
 /** Returns a `kycVerifier`, as described in attempts.js. */
 export function createKycServiceClient({ url, token }) {
+  const dispatcher = new Agent();
+
   async function verifyIdentity(verification, { signal }) {
-    const response = await fetch(url, {
+    // undici follows no redirect, which would send the customer's data to another address.
+    const response = await request(url, {
       method: 'POST',
       headers: {
         Accept: 'application/json',
@@ -71,15 +75,14 @@ export function createKycServiceClient({ url, token }) {
         'Idempotency-Key': verification.attemptId,
       },
       body: buildRequestBody(verification),
-      // A redirect would send the customer's data to an address that the operator did not set.
-      redirect: 'manual',
+      dispatcher,
       signal,
     }).catch((error) => {
-      throw createServiceError(`did not answer: ${error.cause?.code ?? error.name}`);
+      throw createServiceError(`did not answer: ${signal.aborted ? error.name : error.code}`);
     });
-    if (response.status !== 200) {
-      await response.body?.cancel();
-      throw createServiceError(`answered with status ${response.status}`);
+    if (response.statusCode !== 200) {
+      await response.body.dump();
+      throw createServiceError(`answered with status ${response.statusCode}`);
     }
     return parseReply(await readJsonReply(response), verification.attemptId);
   }

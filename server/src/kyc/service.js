@@ -7,12 +7,7 @@ import { assertVersion, lockOwnRecord, updateRecord } from '../records/queries.j
 import { executeWrite } from '../records/write.js';
 import { getRetryDelayMs, verifyAttempt } from './attempts.js';
 import { reencodePhoto } from './photo.js';
-import {
-  findAttemptOutcome,
-  findOpenAttempt,
-  findOpenAttemptId,
-  insertAttempt,
-} from './queries.js';
+import { findAttemptOutcome, findOpenAttemptId, insertAttempt } from './queries.js';
 
 const RESULT_BY_ATTEMPT_STATUS = {
   open: 'pending',
@@ -25,11 +20,16 @@ function describeAttemptChange(id, account) {
   return { resource: 'kycAttempts', id, agentId: account.agent_id, branchId: account.branch_id };
 }
 
-/** Returns the id of the request's attempt: `newAttemptId`, or an earlier one's. */
-function openAttempt(context, request, { newAttemptId, idNumber, photo }) {
+/**
+ * Returns `{ attemptId, newAttempt }`. `newAttempt`, as for `verifyAttempt`, is absent when
+ * `attemptId` belongs to an earlier request.
+ */
+async function openAttempt(context, request, { idNumber, photo }) {
   const { keyring, config } = context;
   const { caller, params, body } = request;
-  return executeWrite(context, request, {
+  const newAttemptId = randomUUID();
+  let newAttempt;
+  const attemptId = await executeWrite(context, request, {
     action: 'kyc.request',
     async apply(client, now) {
       const account = await lockOwnRecord(client, caller, 'accounts', params.id);
@@ -53,6 +53,7 @@ function openAttempt(context, request, { newAttemptId, idNumber, photo }) {
         kyc_reason: null,
         ...(idNumber && convertToIdNumberColumns(keyring, account, idNumber)),
       };
+      newAttempt = { ...attempt, account: { ...account, ...columns } };
       return [
         describeAttemptChange(newAttemptId, account),
         await updateRecord(client, 'accounts', account, columns, now),
@@ -60,6 +61,7 @@ function openAttempt(context, request, { newAttemptId, idNumber, photo }) {
     },
     read: (database, [attemptChange]) => attemptChange.id,
   });
+  return { attemptId, newAttempt: attemptId === newAttemptId ? newAttempt : undefined };
 }
 
 /** Returns `{ result, reason, account }`, with the current state of the attempt and the account. */
@@ -71,12 +73,9 @@ export async function requestVerification(context, request) {
   );
   const photo = body.photoBase64 ? await reencodePhoto(body.photoBase64) : null;
 
-  const newAttemptId = randomUUID();
-  const attemptId = await openAttempt(context, request, { newAttemptId, idNumber, photo });
-  const newAttempt = attemptId === newAttemptId && (await findOpenAttempt(pool, attemptId));
-  if (newAttempt) await verifyAttempt(context, newAttempt);
-
-  const { status, reason } = await findAttemptOutcome(pool, attemptId);
+  const { attemptId, newAttempt } = await openAttempt(context, request, { idNumber, photo });
+  const newOutcome = newAttempt && (await verifyAttempt(context, newAttempt));
+  const { status, reason } = newOutcome ?? (await findAttemptOutcome(pool, attemptId));
   const account = await requireAccount(pool, keyring, caller, params.id);
   return { result: RESULT_BY_ATTEMPT_STATUS[status], reason, account };
 }
