@@ -1,8 +1,8 @@
 import { deleteEmailCounters } from '../auth/rate-limits.js';
-import { queryRow, queryRows, sql } from '../database/sql.js';
+import { queryRows, sql } from '../database/sql.js';
 import { idSchema } from '../http/schemas.js';
 import { OperatorError } from '../operator-error.js';
-import { findAgent, hasRecords } from './agents/queries.js';
+import { hasRecords, lockAgent } from './agents/queries.js';
 import { countOwnedChanges, moveRecords, updateAgentAndSignOut } from './agents/service.js';
 import { auditCommand, executeOperatorWrite } from './operator-write.js';
 
@@ -26,17 +26,17 @@ export async function listDeletionRequests(context, { includesCompleted = false 
   return requests;
 }
 
-/** Marks the open request as done, and returns its agent. */
+/** Marks the open request as done, and returns its agent, locked. */
 async function closeRequest(client, id, now) {
-  const request =
-    idSchema.safeParse(id).success &&
-    (await queryRow(
-      client,
-      sql`UPDATE deletion_requests SET status = 'done', completed_at = ${now}
-          WHERE id = ${id} AND status = 'open' RETURNING agent_id`,
-    ));
-  if (!request) throw new OperatorError(`No open deletion request has the id "${id}".`);
-  return findAgent(client, request.agent_id);
+  const isOpenRequest = sql`id = ${id} AND status = 'open'`;
+  const isRequester = sql`id = (SELECT agent_id FROM deletion_requests WHERE ${isOpenRequest})`;
+  const agent = idSchema.safeParse(id).success && (await lockAgent(client, isRequester));
+  if (!agent) throw new OperatorError(`No open deletion request has the id "${id}".`);
+  await queryRows(
+    client,
+    sql`UPDATE deletion_requests SET status = 'done', completed_at = ${now} WHERE ${isOpenRequest}`,
+  );
+  return agent;
 }
 
 /**

@@ -4,7 +4,7 @@ import {
   lockCiphertextsOfOtherKeys,
   replaceCiphertexts,
 } from '../encryption/queries.js';
-import { auditCommand } from './operator-write.js';
+import { acquireOperatorLock, auditCommand } from './operator-write.js';
 
 const BATCH_SIZE = 100;
 const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
@@ -12,6 +12,7 @@ const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
 /** Returns the ids of the rewritten rows, in order. */
 function reencryptBatch({ pool, keyring }, encryptedColumn, { keyId, startId }) {
   return runTransaction(pool, async (client) => {
+    await acquireOperatorLock(client);
     const selection = { keyId, startId, limit: BATCH_SIZE };
     const rows = await lockCiphertextsOfOtherKeys(client, encryptedColumn, selection);
     const ids = rows.map(({ id }) => id);

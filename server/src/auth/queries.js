@@ -25,6 +25,20 @@ export function findSessionAgent(database, tokenHash, now) {
   );
 }
 
+/**
+ * Locks the caller's row of agents against operator commands, which lock it FOR UPDATE. One agent's
+ * writes do not block each other. Returns false if the token or the branch is no longer valid.
+ */
+export async function lockCaller(client, { tokenHash, branchId }, now) {
+  const rows = await queryRows(
+    client,
+    sql`SELECT FROM sessions JOIN agents ON agents.id = sessions.agent_id
+        WHERE token_hash = ${tokenHash} AND branch_id = ${branchId} AND ${matchValidSession(now)}
+        FOR KEY SHARE OF agents`,
+  );
+  return rows.length > 0;
+}
+
 /** Returns `{ tokenHash, role, branchId }` for each of `tokenHashes` that is still valid. */
 export function listValidSessions(database, tokenHashes, now) {
   return queryRows(

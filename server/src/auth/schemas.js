@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { branchSchema } from '../branches/schemas.js';
 import { idSchema, timestampSchema } from '../http/schemas.js';
 
-export const agentSchema = z
+const agentSchema = z
   .object({
     id: idSchema,
     name: z.string(),

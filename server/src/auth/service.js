@@ -1,7 +1,7 @@
 import { parseEmail } from '@swagat/rules';
 import { findBranch } from '../branches/queries.js';
 import { ApiError } from '../errors.js';
-import { executeWrite } from '../records/write.js';
+import { executeWrite, executeWriteAs } from '../records/write.js';
 import { deleteSession, findAgentByEmail, insertSession } from './queries.js';
 import { listSignInCounters, verifyPasswordWithinLimits } from './rate-limits.js';
 import { generateToken, hashToken } from './tokens.js';
@@ -31,9 +31,9 @@ export async function signIn(context, { body, response }) {
   }
 
   const token = generateToken();
-  return executeWrite(
+  return executeWriteAs(
     context,
-    { caller: agent },
+    { type: 'agent', id: agent.id },
     {
       action: 'session.create',
       async apply(client, now) {

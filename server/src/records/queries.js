@@ -41,7 +41,7 @@ export async function createMissingRecordError(database, caller, resource, id) {
 
 /**
  * Locks the caller's record until the transaction ends, and returns its row with the table's
- * column names. To avoid deadlocks, lock in this order: lead, draft, kit, account, follow-up.
+ * column names. To avoid deadlocks, lock in the order agent, lead, draft, kit, account, follow-up.
  * @throws `not_found`, `record_deleted`, or `forbidden` for a supervisor's write to a colleague's.
  */
 export async function lockOwnRecord(client, caller, resource, id) {

@@ -1,5 +1,6 @@
 // A "change" describes one written record: `{ resource, id, agentId, branchId, version?, fields?,
 // details? }`. The changes of a write become its audit rows, its idempotency record and its events.
+import { lockCaller } from '../auth/queries.js';
 import { empty, queryRow, queryRows, runTransaction, sql } from '../database/sql.js';
 import { ApiError } from '../errors.js';
 
@@ -35,6 +36,11 @@ async function commitChanges(context, { actor, action, apply, read, request }) {
   return result;
 }
 
+function isPossibleReplay(error) {
+  if (error instanceof ApiError) return error.code !== 'unauthenticated';
+  return error.constraint === 'idempotency_keys_pkey';
+}
+
 /** Returns the changes of the committed write with the request's key, or undefined. */
 async function findEarlierChanges({ pool, keyring }, { caller, idempotency }) {
   const earlierWrite = await queryRow(
@@ -50,7 +56,8 @@ async function findEarlierChanges({ pool, keyring }, { caller, idempotency }) {
 
 /**
  * Runs an agent's write in one transaction with its audit rows and idempotency key, then publishes
- * its changes.
+ * its changes. The caller is checked again under a lock, because an operator may have deactivated
+ * or moved the agent while the request's body arrived.
  *
  * The key is looked up only after a failure, which saves a first request one round trip. A repeated
  * request always fails and rolls back: either `apply` refuses it, or its key violates the primary
@@ -64,20 +71,26 @@ async function findEarlierChanges({ pool, keyring }, { caller, idempotency }) {
  */
 export async function executeWrite(context, request, { action, apply, read }) {
   const actor = { type: 'agent', id: request.caller.id };
+  async function applyAsCaller(client, now) {
+    if (!(await lockCaller(client, request.caller, now))) throw new ApiError('unauthenticated');
+    return apply(client, now);
+  }
+
   try {
-    return await commitChanges(context, { actor, action, apply, read, request });
+    return await commitChanges(context, { actor, action, apply: applyAsCaller, read, request });
   } catch (error) {
-    const isRefusal = error instanceof ApiError || error.constraint === 'idempotency_keys_pkey';
     const changes =
-      isRefusal && request.idempotency && (await findEarlierChanges(context, request));
+      request.idempotency &&
+      isPossibleReplay(error) &&
+      (await findEarlierChanges(context, request));
     if (!changes) throw error;
     return read?.(context.pool, changes);
   }
 }
 
 /**
- * As `executeWrite`, for a write that no request carries.
- * @param actor `{ type: 'operator' | 'system', id }`.
+ * As `executeWrite`, for a write without a bearer token.
+ * @param actor `{ type: 'agent' | 'operator' | 'system', id }`.
  */
 export function executeWriteAs(context, actor, { action, apply, read }) {
   return commitChanges(context, { actor, action, apply, read });

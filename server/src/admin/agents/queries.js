@@ -27,8 +27,12 @@ export function getAgentsByEmail(database, emails) {
   return queryRowsByKey(database, 'email', sql`${SELECT_AGENTS} WHERE email = ANY (${emails})`);
 }
 
-export function findAgent(database, id) {
-  return queryRow(database, sql`${SELECT_AGENTS} WHERE id = ${id}`);
+/**
+ * Returns the agent that matches `condition`. The lock waits for the agent's writes in progress,
+ * and blocks further ones until the transaction ends: see `lockCaller`.
+ */
+export function lockAgent(client, condition) {
+  return queryRow(client, sql`${SELECT_AGENTS} WHERE ${condition} FOR UPDATE`);
 }
 
 export function describeAgentChange({ id, branchId }, fields) {

@@ -2,22 +2,23 @@ import { parseEmail } from '@swagat/rules';
 import { hashPassword } from '../../auth/passwords.js';
 import { deleteEmailCounters } from '../../auth/rate-limits.js';
 import { describeSessionChange } from '../../auth/service.js';
+import { sql } from '../../database/sql.js';
 import { OperatorError } from '../../operator-error.js';
 import { executeOperatorWrite } from '../operator-write.js';
 import { generateOneTimePassword } from './one-time-password.js';
 import {
   deleteAgentSessions,
   describeAgentChange,
-  getAgentsByEmail,
   hasRecords,
+  lockAgent,
   moveOwnedRows,
   OWNED_TABLES,
   updateAgent,
 } from './queries.js';
 
-async function requireAgent(database, emailText) {
+async function lockAgentByEmail(client, emailText) {
   const { value: email } = parseEmail(emailText);
-  const agent = email && (await getAgentsByEmail(database, [email])).get(email);
+  const agent = email && (await lockAgent(client, sql`email = ${email}`));
   if (!agent) throw new OperatorError(`No agent has the e-mail address "${emailText}".`);
   return agent;
 }
@@ -36,7 +37,7 @@ export async function resetPassword(context, { email, shouldReactivate }) {
   return executeOperatorWrite(context, {
     action: 'agent.reset_password',
     async apply(client) {
-      const agent = await requireAgent(client, email);
+      const agent = await lockAgentByEmail(client, email);
       if (agent.isDeactivated && !shouldReactivate) {
         throw new OperatorError(`${agent.email} is deactivated. Add --reactivate to undo that.`);
       }
@@ -56,7 +57,7 @@ export function deactivateAgent(context, { email }) {
   return executeOperatorWrite(context, {
     action: 'agent.deactivate',
     async apply(client, now) {
-      const agent = await requireAgent(client, email);
+      const agent = await lockAgentByEmail(client, email);
       const changes = agent.isDeactivated
         ? [describeAgentChange(agent, [])]
         : await updateAgentAndSignOut(client, agent, { deactivated_at: now });
@@ -66,11 +67,12 @@ export function deactivateAgent(context, { email }) {
 }
 
 /**
- * Gives all records and kits of `sourceAgent` to the agent with `targetEmail`, and returns the
- * changes. A KYC attempt keeps the agent who confirmed the consent; its result follows the account.
+ * Gives all records and kits of the locked `sourceAgent` to the agent with `targetEmail`.
+ * A KYC attempt keeps the agent who confirmed the consent; its result follows the account.
+ * @returns The changes.
  */
 export async function moveRecords(client, sourceAgent, { targetEmail, canChangeBranch }) {
-  const targetAgent = await requireAgent(client, targetEmail);
+  const targetAgent = await lockAgentByEmail(client, targetEmail);
   if (targetAgent.id === sourceAgent.id) throw new OperatorError('--to names the same agent.');
   if (targetAgent.isDeactivated) throw new OperatorError(`${targetAgent.email} is deactivated.`);
   if (targetAgent.branchId !== sourceAgent.branchId && !canChangeBranch) {
@@ -80,11 +82,8 @@ export async function moveRecords(client, sourceAgent, { targetEmail, canChangeB
   }
 
   const changesByTable = [];
-  // A signed-in agent can add a lead and its draft during a pass, which must not be split up.
-  while (await hasRecords(client, sourceAgent.id)) {
-    for (const resource of Object.keys(OWNED_TABLES)) {
-      changesByTable.push(await moveOwnedRows(client, resource, sourceAgent, targetAgent));
-    }
+  for (const resource of Object.keys(OWNED_TABLES)) {
+    changesByTable.push(await moveOwnedRows(client, resource, sourceAgent, targetAgent));
   }
   const changes = changesByTable.flat();
   const agentIds = { fromAgentId: sourceAgent.id, toAgentId: targetAgent.id };
@@ -106,7 +105,7 @@ export function reassignRecords(context, { sourceEmail, isDryRun, ...target }) {
     action: 'agent.reassign_records',
     isDryRun,
     async apply(client) {
-      const sourceAgent = await requireAgent(client, sourceEmail);
+      const sourceAgent = await lockAgentByEmail(client, sourceEmail);
       const changes = await moveRecords(client, sourceAgent, target);
       return { changes, result: countOwnedChanges(changes) };
     },

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { AGENT_ROLES } from '@swagat/rules';
 import { hashPassword } from '../../auth/passwords.js';
 import { describeSessionChange } from '../../auth/service.js';
+import { sql } from '../../database/sql.js';
 import { OperatorError } from '../../operator-error.js';
 import { generateOneTimePassword } from '../agents/one-time-password.js';
 import {
@@ -10,6 +11,7 @@ import {
   getAgentsByEmail,
   hasRecords,
   insertAgent,
+  lockAgent,
   updateAgent,
 } from '../agents/queries.js';
 import { splitIntoBatches } from '../batches.js';
@@ -20,6 +22,12 @@ import { chooseAction } from './run-import.js';
 
 const HASH_BATCH_SIZE = 40;
 
+/** Records and kits stay with their branch, so an agent moves only without any. */
+async function canLeaveBranch(client, { id }) {
+  await lockAgent(client, sql`id = ${id}`);
+  return !(await hasRecords(client, id));
+}
+
 async function planAgent(client, values, existing, branchesByCode) {
   if (existing?.isDeactivated) return { action: 'skip', note: 'the agent is deactivated' };
 
@@ -28,8 +36,7 @@ async function planAgent(client, values, existing, branchesByCode) {
     const error = describeLostZeros(values.branch_code, branchesByCode);
     return { column: 'branch_code', error: error ?? 'is not a branch. Import the branch first' };
   }
-  // Records and kits stay with their branch, so an agent moves only without any.
-  if (existing && existing.branchId !== branchId && (await hasRecords(client, existing.id))) {
+  if (existing && existing.branchId !== branchId && !(await canLeaveBranch(client, existing))) {
     const error = "is not the branch of the agent's records and kits. Run reassign-records first";
     return { column: 'branch_code', error };
   }
