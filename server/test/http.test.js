@@ -68,6 +68,27 @@ test('an oversized field within the body limit is a 400 that names it', async ()
   assertFieldErrors(response, { mobile: 'too_long' });
 });
 
+test('a deeply nested unknown field is ignored, also with an Idempotency-Key', async () => {
+  const nestedJson = '['.repeat(50_000) + ']'.repeat(50_000);
+  const response = await supertest(server.url)
+    .post('/leads')
+    .auth(agent.token, { type: 'bearer' })
+    .set('Idempotency-Key', 'nested')
+    .type('json')
+    .send(JSON.stringify(createLeadBody({ unknown: [] })).replace('[]', nestedJson));
+  assert.equal(response.status, 201);
+});
+
+for (const [name, marks] of [
+  ['adjacent', '\u0301'.repeat(31)],
+  ['separated by invisible characters', '\u0301\u200b'.repeat(31)],
+]) {
+  test(`31 combining marks, ${name}, are a field error`, async () => {
+    const response = await client.post('/leads', createLeadBody({ notes: `a${marks}` }));
+    assertFieldErrors(response, { notes: 'invalid_characters' });
+  });
+}
+
 test('a wrong type is a 400 that names the field', async () => {
   const response = await client.post('/leads', createLeadBody({ mobile: 9000012345 }));
   assertFieldErrors(response, { mobile: 'invalid' });

@@ -106,6 +106,8 @@ test('a search finds the same leads as matchesSearch, which the app uses offline
   await fc.assert(property, { seed: 1, numRuns: 100 });
 });
 
+const CURSOR_ID = '00000000-0000-4000-8000-000000000000';
+
 for (const [name, query, expectedErrors] of [
   ['a limit over 100', { limit: 101 }, { limit: 'invalid' }],
   ['a repeated filter', { status: ['new', 'lost'] }, { status: 'invalid' }],
@@ -114,7 +116,12 @@ for (const [name, query, expectedErrors] of [
   ['a cursor that is not JSON', { cursor: 'abc' }, { cursor: 'invalid' }],
   [
     'a cursor in the year 0',
-    { cursor: encodeCursor(['0000-01-01T00:00:00Z', '00000000-0000-4000-8000-000000000000']) },
+    { cursor: encodeCursor(['0000-01-01T00:00:00.000Z', CURSOR_ID]) },
+    { cursor: 'invalid' },
+  ],
+  [
+    'a cursor with 300 fraction digits',
+    { cursor: encodeCursor([`2027-01-01T00:00:00.${'1'.repeat(300)}Z`, CURSOR_ID]) },
     { cursor: 'invalid' },
   ],
 ]) {

@@ -1,9 +1,11 @@
 import { z } from 'zod';
 import { createValidationError } from '../errors.js';
-import { join, joinConditions, queryRow, queryRows, raw, sql } from './sql.js';
+import { empty, join, joinConditions, queryRow, raw, sql } from './sql.js';
 
-// PostgreSQL has no year 0.
-const timestampKeySchema = z.iso.datetime().refine((text) => !text.startsWith('0000'));
+// PostgreSQL refuses the year 0 and a long fraction of a second.
+const timestampKeySchema = z.iso
+  .datetime({ precision: 3 })
+  .refine((text) => !text.startsWith('0000'));
 
 /** Returns the sort order by a timestamp column and then by id. `field` is its name in a row. */
 export function createTimeOrder({ table, column, field, direction }) {
@@ -19,7 +21,7 @@ export function encodeCursor(key) {
   return Buffer.from(JSON.stringify(key)).toString('base64url');
 }
 
-export function decodeCursor(cursor, keySchema) {
+function decodeCursor(cursor, keySchema) {
   try {
     return keySchema.parse(JSON.parse(Buffer.from(cursor, 'base64url')));
   } catch {
@@ -31,31 +33,23 @@ export function buildOrderBy({ columns, direction }) {
   return raw(columns.map((column) => `${column} ${direction}`).join(', '));
 }
 
-export function matchRowsAfterCursor({ columns, direction, keySchema }, cursor) {
+function matchRowsAfterCursor({ columns, direction, keySchema }, cursor) {
   const operator = direction === 'DESC' ? '<' : '>';
   const key = join(decodeCursor(cursor, keySchema));
   return sql`(${raw(columns.join(', '))}) ${raw(operator)} (${key})`;
 }
 
-async function countRows(database, table, conditions) {
-  const { rowCount } = await queryRow(
-    database,
-    sql`SELECT count(*)::int AS "rowCount" FROM ${raw(table)} WHERE ${joinConditions(conditions)}`,
-  );
-  return rowCount;
-}
-
-/** Returns up to `limit` + 1 rows; the extra one shows that a next page exists. */
-export function queryRowsAfterCursor(database, options) {
+/** Selects up to `limit` + 1 rows; the extra one shows that a next page exists. */
+export function selectRowsAfterCursor(options) {
   const { select, table, conditions, isSearch, order, limit, cursor } = options;
   const where = joinConditions([...conditions, cursor && matchRowsAfterCursor(order, cursor)]);
   const orderBy = sql`ORDER BY ${buildOrderBy(order)}`;
   const pageClauses = sql`WHERE ${where} ${orderBy} LIMIT ${limit + 1}`;
-  if (!isSearch) return queryRows(database, sql`${select} ${pageClauses}`);
+  if (!isSearch) return sql`${select} ${pageClauses}`;
 
   // Selecting only ids allows an index-only scan, which reads no table row that does not match.
   const pageIds = sql`ARRAY(SELECT id FROM ${raw(table)} ${pageClauses})`;
-  return queryRows(database, sql`${select} WHERE ${raw(table)}.id = ANY (${pageIds}) ${orderBy}`);
+  return sql`${select} WHERE ${raw(table)}.id = ANY (${pageIds}) ${orderBy}`;
 }
 
 /** Returns `{ items, nextCursor }` for the first `limit` of the sorted `rows`. */
@@ -74,12 +68,17 @@ export function createPage(rows, limit, getKey) {
  */
 export async function queryPage(database, options) {
   const { table, conditions, order, limit, cursor } = options;
-  const rows = await queryRowsAfterCursor(database, options);
-  const { items, nextCursor } = createPage(rows, limit, order.getKey);
-  if (cursor) return { items, nextCursor };
-
-  const totalCount = nextCursor ? await countRows(database, table, conditions) : items.length;
-  return { items, nextCursor, totalCount };
+  const selectTotalCount = sql`
+    CASE WHEN count(*) > ${limit}
+      THEN (SELECT count(*) FROM ${raw(table)} WHERE ${joinConditions(conditions)})
+      ELSE count(*) END::int AS "totalCount",`;
+  // pg parses one JSON value several times faster than the fields of separate rows.
+  const { rows, totalCount } = await queryRow(
+    database,
+    sql`SELECT ${cursor ? empty : selectTotalCount} coalesce(json_agg(page), '[]') AS rows
+        FROM (${selectRowsAfterCursor(options)}) AS page`,
+  );
+  return { ...createPage(rows, limit, order.getKey), totalCount };
 }
 
 /** Wraps a complete list in the shape of a page. */

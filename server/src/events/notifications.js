@@ -6,7 +6,7 @@ export const RESYNC_PAYLOAD = JSON.stringify({ resync: true });
 /** Changes to these reach the record's owner and the supervisors of its branch. */
 export const BRANCH_RESOURCES = ['leads', 'drafts', 'accounts', 'followUps'];
 /** Changes to these reach only the owner, as no route shows them to a supervisor. */
-export const OWNER_RESOURCES = ['instakits', 'deletionRequests'];
+const OWNER_RESOURCES = ['instakits', 'deletionRequests'];
 /** Changes to these may revoke a stream. Their `id` is the agent's. They reach no client. */
 export const ACCESS_RESOURCES = ['sessions', 'agents'];
 /** Every client shows these, so a change to one is a resync. */

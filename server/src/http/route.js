@@ -46,9 +46,14 @@ export function defineRoute(route) {
   };
 }
 
-function getIdempotency({ headers, method, path, body }) {
+/** The idempotency digest needs the body as sent: JSON.stringify overflows on deep nesting. */
+function keepBodyBytes(request, response, bytes) {
+  request.bodyBytes = bytes;
+}
+
+function getIdempotency({ headers, method, path, bodyBytes = '' }) {
   const { 'idempotency-key': key } = parseInput(idempotencyHeadersSchema, headers);
-  return key && { key, requestText: JSON.stringify([method, path, body]) };
+  return key && { key, requestText: `${method} ${path} ${bodyBytes}` };
 }
 
 export function mountRoute(app, route, context) {
@@ -76,7 +81,7 @@ export function mountRoute(app, route, context) {
   // Authentication comes first, so that an anonymous caller cannot make the server parse a body.
   const handlers = [
     route.access !== 'public' && authenticate,
-    route.body && express.json({ limit: route.bodyLimitBytes }),
+    route.body && express.json({ limit: route.bodyLimitBytes, verify: keepBodyBytes }),
     respond,
   ];
   app[route.method](route.path.replace(/\{(\w+)\}/g, ':$1'), handlers.filter(Boolean));

@@ -21,10 +21,15 @@ export const countSchema = z.int().min(0);
 export const versionSchema = z.int().min(0).max(MAX_POSTGRES_INTEGER);
 export const periodSchema = z.enum(PERIODS).meta({ id: 'Period' });
 
-/** Any text that PostgreSQL can store: no NUL character and no lone surrogate. */
-export const textSchema = z
-  .string()
-  .refine((text) => text.isWellFormed() && !text.includes('\0'), 'invalid_characters');
+// NFC normalization takes quadratic time on a run of combining marks. No language needs over 30.
+const LONG_MARK_RUN = /[\p{M}\p{Cf}]{31}/u;
+
+/** PostgreSQL cannot store a NUL character or a lone surrogate. */
+function isAcceptableText(text) {
+  return text.isWellFormed() && !text.includes('\0') && !LONG_MARK_RUN.test(text);
+}
+
+export const textSchema = z.string().refine(isAcceptableText, 'invalid_characters');
 
 /** A field as typed. The bound keeps oversized text from the rules, which apply the exact limits. */
 export const fieldTextSchema = textSchema.max(DRAFT_TEXT_MAX_LENGTH);
