@@ -22,20 +22,26 @@ function runOnMaintenanceDatabase(databaseUrl, statement) {
   return runStatement(replaceDatabaseName(databaseUrl, 'postgres'), statement);
 }
 
+/** The encoding is explicit, because a cluster initialized without a locale defaults to SQL_ASCII. */
+function createDatabase(serverUrl, name) {
+  const statement = `CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE template0 ENCODING 'UTF8'`;
+  return runOnMaintenanceDatabase(serverUrl, statement);
+}
+
 export async function createDatabaseIfMissing(databaseUrl) {
   try {
     await runStatement(databaseUrl, 'SELECT 1');
   } catch (error) {
     if (error.code !== UNDEFINED_DATABASE_SQL_STATE) throw error;
     const name = decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
-    await runOnMaintenanceDatabase(databaseUrl, `CREATE DATABASE ${pg.escapeIdentifier(name)}`);
+    await createDatabase(databaseUrl, name);
   }
 }
 
 /** Creates an empty database on the server of `serverUrl`. Returns `{ databaseUrl, drop }`. */
 export async function createTemporaryDatabase(serverUrl = DATABASE_URL) {
   const name = `swagat_temporary_${randomBytes(6).toString('hex')}`;
-  await runOnMaintenanceDatabase(serverUrl, `CREATE DATABASE ${name}`);
+  await createDatabase(serverUrl, name);
   return {
     databaseUrl: replaceDatabaseName(serverUrl, name),
     drop: () => runOnMaintenanceDatabase(serverUrl, `DROP DATABASE ${name} WITH (FORCE)`),

@@ -10,8 +10,11 @@ import {
 import { openEventStream } from './support/event-stream.js';
 import { waitUntil } from './support/index.js';
 import { sendVerified } from './support/kyc-service-stub.js';
+import { setUpPostgresCluster } from './support/postgres-cluster.js';
 
 const BEHIND_PROXY = { TLS_CERT_FILE: '', TLS_KEY_FILE: '', TRUSTED_PROXIES: '127.0.0.1' };
+
+const cluster = await setUpPostgresCluster();
 
 function assertFails(promise, stderr) {
   return assert.rejects(promise, { code: 1, stderr });
@@ -25,6 +28,12 @@ test('the server names a missing setting and exits', async (t) => {
 test('the server does not migrate, and names the command that does', async (t) => {
   const { runScript } = await createDeployment(t);
   await assertFails(runScript(['start']), /npm run migrate/);
+});
+
+test('migrate refuses a database whose encoding is not UTF8', async (t) => {
+  const databaseUrl = await cluster.createDatabase('latin', 'LATIN1');
+  const { runScript } = await createDeployment(t, { databaseUrl });
+  await assertFails(runScript(['migrate']), /encoding is LATIN1/);
 });
 
 for (const keyId of ['first', 'another']) {

@@ -3,11 +3,16 @@ import { createKeyring } from '../encryption/keyring.js';
 import { listSampleCiphertexts } from '../encryption/queries.js';
 import { OperatorError } from '../operator-error.js';
 
-export async function assertDatabaseReachable(pool) {
-  try {
-    await pool.query('SELECT 1');
-  } catch (error) {
+/** @throws An OperatorError unless the database is reachable and can store names in any script. */
+export async function assertDatabaseUsable(pool) {
+  const { rows } = await pool.query('SHOW server_encoding').catch((error) => {
     throw new OperatorError(`Cannot connect to DATABASE_URL: ${error.message || error.code}`);
+  });
+  const encoding = rows[0].server_encoding;
+  if (encoding !== 'UTF8') {
+    throw new OperatorError(
+      `The database's encoding is ${encoding}. Create it with --encoding=UTF8 --template=template0.`,
+    );
   }
 }
 
@@ -32,9 +37,9 @@ async function assertKeysMatchDatabase(pool, encryptionKeys) {
   }
 }
 
-/** @throws An OperatorError unless the database is reachable, migrated and decryptable. */
+/** @throws An OperatorError unless the database is usable, migrated and decryptable. */
 export async function assertDatabaseReady(pool, { encryptionKeys }) {
-  await assertDatabaseReachable(pool);
+  await assertDatabaseUsable(pool);
   await assertDatabaseMigrated(pool);
   await assertKeysMatchDatabase(pool, encryptionKeys);
 }

@@ -51,8 +51,9 @@ export async function setUpPostgresCluster() {
   await runProgram('createuser', OWNER_ROLE);
 
   /** Returns the URL of a new database, whose owner is not a superuser. */
-  async function createDatabase(name) {
-    await runProgram('createdb', `--owner=${OWNER_ROLE}`, name);
+  async function createDatabase(name, encoding = 'UTF8') {
+    const options = [`--owner=${OWNER_ROLE}`, `--encoding=${encoding}`, '--template=template0'];
+    await runProgram('createdb', ...options, name);
     return `postgres://${OWNER_ROLE}@localhost:5432/${name}?host=${encodeURIComponent(directory)}`;
   }
 
