@@ -170,6 +170,14 @@ test('a dry run of erase-customer changes nothing', async () => {
   );
 });
 
+test('a dry run of erase-customer shows the name on a linked draft with another mobile', async () => {
+  const agent = await factories.createAgent();
+  const lead = await factories.createLead(agent, { mobile: createMobile(), fullName: 'Ravi Iyer' });
+  const customer = { mobile: createMobile(), fullName: 'Uma Iyer' };
+  await factories.createDraft(agent, { leadId: lead.id, customer });
+  assert.match(await eraseCustomer(lead.mobile, '--dry-run'), /"Ravi Iyer", "Uma Iyer"/);
+});
+
 test('an incomplete mobile is refused', () => {
   return assertRefused(server, () => eraseCustomer('12345'), /10-digit/);
 });

@@ -108,6 +108,14 @@ test('an import is audited with the operator and its counts', async () => {
   });
 });
 
+test('each import that changes a product adds an audit row for it', async () => {
+  for (const accountTypes of ['savings', 'savings', 'withdrawn']) {
+    await importProducts(`farm_loan,Farm loan,loan,${accountTypes}`);
+  }
+  const rows = await server.queryRows("SELECT FROM audit_log WHERE record_id = 'farm_loan'");
+  assert.equal(rows.length, 2);
+});
+
 test('an import tells open apps to refetch', async () => {
   const stream = await openEventStream(server.url, await server.factories.createAgent());
   await importProducts('home_loan,Home loan,loan,savings');

@@ -38,6 +38,18 @@ test("importing an available kit again moves it to the new agent and that agent'
   assert.deepEqual(getItemIds(await client.get('/instakits')), [kit.id]);
 });
 
+test('the audit row of a kit that an import moved names both agents', async () => {
+  const [source, target] = [await factories.createAgent(), await factories.createAgent()];
+  const kit = await factories.createKit(source);
+
+  await importKits(target, kit.kitNumber);
+
+  const rows = await server.queryRows('SELECT details FROM audit_log WHERE record_id = $1', [
+    kit.id,
+  ]);
+  assert.deepEqual(rows, [{ details: { fromAgentId: source.id, toAgentId: target.id } }]);
+});
+
 test('issued and void kits are skipped, and reported', async () => {
   const owner = await factories.createAgent();
   await factories.createAccount(owner, { status: 'active', kitNumber: 'SK-0001' });

@@ -48,9 +48,12 @@ async function lockLinkedRecords(client, records) {
   return {
     leads: await queryRows(
       client,
-      sql`SELECT id FROM leads WHERE id = ANY (${leadIds}) ORDER BY id FOR UPDATE`,
+      sql`SELECT id, full_name FROM leads WHERE id = ANY (${leadIds}) ORDER BY id FOR UPDATE`,
     ),
-    drafts: await queryRows(client, sql`SELECT id, lead_id FROM drafts WHERE ${isLinked}`),
+    drafts: await queryRows(
+      client,
+      sql`SELECT id, form_values #>> '{customer,fullName}' AS full_name FROM drafts WHERE ${isLinked}`,
+    ),
     accounts: await queryRows(
       client,
       sql`SELECT id, lead_id, status, full_name FROM accounts WHERE ${isLinked}`,
@@ -71,7 +74,7 @@ async function eraseRecords(client, { leads, drafts, accounts }, now) {
 /**
  * Deletes a customer's leads and drafts, with their events and follow-ups, in every branch.
  * @param options.names Optional. Limits the erasure to the records with these names.
- * @returns `{ counts, retainedAccounts }`
+ * @returns `{ counts, erasedNames, retainedAccounts }`
  */
 export async function eraseCustomer(context, { mobileText, names, isDryRun }) {
   const { value: mobile } = parseMobile(mobileText);
@@ -88,10 +91,12 @@ export async function eraseCustomer(context, { mobileText, names, isDryRun }) {
       const { leads, drafts, followUps } = countOwnedChanges(changes);
       const counts = { leads, drafts, followUps };
       const retainedAccounts = lockedRecords.accounts;
+      const erasedRows = [...lockedRecords.leads, ...lockedRecords.drafts];
+      const erasedNames = [...new Set(erasedRows.map((row) => row.full_name))];
       const details = { ...counts, retainedAccounts: retainedAccounts.length };
       return {
         changes: [{ resource: 'customers', id: null, details }, ...changes],
-        result: { counts, retainedAccounts },
+        result: { counts, erasedNames, retainedAccounts },
       };
     },
   });

@@ -70,6 +70,18 @@ export async function hasRecords(database, agentId) {
   return row.hasRecords;
 }
 
+export function describeOwnerChange(resource, id, sourceAgent, targetAgent) {
+  const isSameBranch = sourceAgent.branchId === targetAgent.branchId;
+  return {
+    resource,
+    id,
+    agentId: targetAgent.id,
+    branchId: targetAgent.branchId,
+    fields: isSameBranch ? ['agent_id'] : ['agent_id', 'branch_id'],
+    details: { fromAgentId: sourceAgent.id, toAgentId: targetAgent.id },
+  };
+}
+
 /** Gives every row of `resource` that `sourceAgent` owns to `targetAgent`. Returns the changes. */
 export async function moveOwnedRows(client, resource, sourceAgent, targetAgent) {
   // updated_at is kept, because it orders the drafts by the agents' own work.
@@ -80,13 +92,5 @@ export async function moveOwnedRows(client, resource, sourceAgent, targetAgent) 
         SET agent_id = ${targetAgent.id}, branch_id = ${targetAgent.branchId} ${versionAssignment}
         WHERE agent_id = ${sourceAgent.id} RETURNING id`,
   );
-  const isSameBranch = sourceAgent.branchId === targetAgent.branchId;
-  return rows.map(({ id }) => ({
-    resource,
-    id,
-    agentId: targetAgent.id,
-    branchId: targetAgent.branchId,
-    fields: isSameBranch ? ['agent_id'] : ['agent_id', 'branch_id'],
-    details: { fromAgentId: sourceAgent.id, toAgentId: targetAgent.id },
-  }));
+  return rows.map(({ id }) => describeOwnerChange(resource, id, sourceAgent, targetAgent));
 }

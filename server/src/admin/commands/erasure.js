@@ -37,6 +37,10 @@ async function runCompleteDeletionRequest(context, id, { to, changeBranch, dryRu
 async function runEraseCustomer(context, mobileText, { name: names, dryRun }) {
   const erasure = await eraseCustomer(context, { mobileText, names, isDryRun: dryRun });
   printOutcome(context, dryRun, `Erased: ${formatCounts(erasure.counts)}.`);
+  if (dryRun && erasure.erasedNames.length > 0) {
+    const quotedNames = erasure.erasedNames.map((name) => JSON.stringify(name));
+    context.print(`Names on those leads and drafts: ${quotedNames.join(', ')}.`);
+  }
   const rows = erasure.retainedAccounts.map((row) => [row.id, row.status, row.full_name]);
   if (rows.length === 0) return;
   context.print('The bank retains these opened accounts:');

@@ -30,6 +30,7 @@ export const branchImporter = {
 
   async write(client, rows) {
     const records = rows.map(({ values }) => values);
-    await upsertRecords(client, 'branches', records, { keyColumn: 'code' });
+    const branches = await upsertRecords(client, 'branches', records, { keyColumn: 'code' });
+    return branches.map(({ id }) => ({ resource: 'branches', id, fields: ['name', 'city'] }));
   },
 };

@@ -7,7 +7,7 @@ import {
 } from '@swagat/rules';
 import { sql } from '../../database/sql.js';
 import { OperatorError } from '../../operator-error.js';
-import { getAgentsByEmail } from '../agents/queries.js';
+import { describeOwnerChange, getAgentsByEmail } from '../agents/queries.js';
 import { splitIntoBatches } from '../batches.js';
 import { describeIdentifierError, parseEmailCell } from './cells.js';
 import { queryRowsByKey, upsertRecords } from './queries.js';
@@ -49,7 +49,16 @@ function planKit(kitNumber, existing, agent) {
   if (!agent) return { column: 'agent_email', error: 'is not an agent. Import the agent first' };
   if (agent.isDeactivated) return { column: 'agent_email', error: 'is a deactivated agent' };
   const isEqual = (kit) => kit.agentId === agent.id && kit.kitNumber === kitNumber;
-  return { action: chooseAction(existing, isEqual), agent };
+  return { action: chooseAction(existing, isEqual), existing, agent };
+}
+
+/** A kit that changes agent gets an audit row of its own. New kits are only counted. */
+function listKitMoves(rows) {
+  return rows
+    .filter(({ existing, agent }) => existing && existing.agentId !== agent.id)
+    .map(({ existing: { id, agentId, branchId }, agent }) =>
+      describeOwnerChange('instakits', id, { id: agentId, branchId }, agent),
+    );
 }
 
 export const kitImporter = {
@@ -65,7 +74,8 @@ export const kitImporter = {
     const kitsByKey = await queryRowsByKey(
       client,
       'key',
-      sql`SELECT normalized_kit_number AS key, kit_number AS "kitNumber", agent_id AS "agentId", status
+      sql`SELECT id, normalized_kit_number AS key, kit_number AS "kitNumber", status,
+            agent_id AS "agentId", branch_id AS "branchId"
           FROM instakits WHERE normalized_kit_number = ANY (${keys})`,
     );
     return rows.map(({ values }, index) =>
@@ -92,5 +102,6 @@ export const kitImporter = {
       writtenCount += batch.length;
       reportProgress('Writing kits', writtenCount, rows.length);
     }
+    return listKitMoves(rows);
   },
 };

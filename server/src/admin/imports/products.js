@@ -50,5 +50,7 @@ export const productImporter = {
   async write(client, rows) {
     const records = rows.map(({ values: { code, ...columns } }) => ({ id: code, ...columns }));
     await upsertRecords(client, 'products', records, { keyColumn: 'id' });
+    const fields = ['name', 'category', 'account_types'];
+    return records.map(({ id }) => ({ resource: 'products', id, fields }));
   },
 };

@@ -3,7 +3,7 @@
 //   columns   A cell parser by column name. Every column is required, in every row.
 //   getKey    `(values)`: identifies a row. It derives from the first column.
 //   plan      `(client, rows)`: one step for each row, in order. It writes nothing.
-//   write     `(client, rows, options)`: stores the rows to create or update, and may return changes.
+//   write     `(client, rows, options)`: stores the rows to create or update, and returns changes.
 // A row is `{ rowNumber, cells, values }`. A step is `{ action, ...anything that write needs }`, with
 // an action of ACTIONS and an optional `note`, or `{ column, error }`.
 import { OperatorError } from '../../operator-error.js';
@@ -84,7 +84,7 @@ export async function runImport(context, importer, filePath, options) {
         ? []
         : await importer.write(client, changedRows, writeOptions);
       return {
-        changes: [{ resource, id: null, details: counts }, ...(changes ?? [])],
+        changes: [...changes, { resource, id: null, details: counts }],
         result: { rows: plannedRows, counts },
       };
     },
