@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Fragment } from 'react';
+import { Fragment, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -25,7 +25,7 @@ const COLUMNS = [
 ];
 
 /** Each agent's figures for the period. A row opens that agent's pending work. */
-export function AgentFiguresCard({ agents }) {
+export const AgentFiguresCard = memo(function AgentFiguresCard({ agents }) {
   const navigation = useNavigation();
   const { setAgentId } = useScope();
 
@@ -44,7 +44,7 @@ export function AgentFiguresCard({ agents }) {
       ))}
     </Card>
   );
-}
+});
 
 function AgentFigures({ figures, onPress }) {
   const { name, overdueCount } = figures;

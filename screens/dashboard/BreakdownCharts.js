@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { AppText, Card } from '../../components';
 import { ACCOUNT_TYPE_LABELS } from '../../constants/labels';
 import { CHART_COLORS } from '../../constants/theme';
@@ -8,7 +10,7 @@ import { getPeriodText } from './periodText';
 const [SAVINGS_COLOR, CURRENT_COLOR, PRODUCT_COLOR] = CHART_COLORS;
 const ACCOUNT_TYPE_COLORS = { savings: SAVINGS_COLOR, current: CURRENT_COLOR };
 
-export function BreakdownCharts({ dashboard }) {
+export const BreakdownCharts = memo(function BreakdownCharts({ dashboard }) {
   const periodText = getPeriodText(dashboard.period);
   const accountBars = dashboard.accountsByType.map(({ accountType, count }) => ({
     id: accountType,
@@ -49,4 +51,4 @@ export function BreakdownCharts({ dashboard }) {
       </Card>
     </>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
@@ -17,7 +18,7 @@ function describeCounts({ leadsConverted, leadsCreated, period }) {
   return `${formatCount(leadsConverted)} converted · ${formatPlural(leadsCreated, 'lead')} added`;
 }
 
-export function ConversionCard({ dashboard }) {
+export const ConversionCard = memo(function ConversionCard({ dashboard }) {
   const { conversionRate } = dashboard;
   // Leads added in an earlier period can take the rate past 100%.
   const arcLength = Math.min(conversionRate ?? 0, 1) * CIRCUMFERENCE;
@@ -49,7 +50,7 @@ export function ConversionCard({ dashboard }) {
       </View>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },

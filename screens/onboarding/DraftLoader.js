@@ -64,6 +64,6 @@ export function DraftLoader({ leadId, draftId, onLoaded }) {
     if (isReady) onLoaded(application ?? createNewDraft(newId, leadQuery.data));
   }, [application, isReady, leadQuery.data, newId, onLoaded]);
 
-  const isWaiting = !obstacle || accountId;
-  return <RecordPlaceholder title="Open account" {...(isWaiting ? { query: {} } : obstacle)} />;
+  if (isReady) return null;
+  return <RecordPlaceholder title="Open account" {...(accountId ? { query: {} } : obstacle)} />;
 }
