@@ -1,14 +1,19 @@
-import { useSession } from '../context/SessionContext';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useScope } from '../context/ScopeContext';
+import { useRuntime, useSession } from '../context/SessionContext';
 import { COMMAND_TYPES } from '../sync/commands';
 import { createComparison } from './listItems';
 import { useNewId, useQueuedMutation } from './useQueuedMutation';
-import { useRecordList } from './useRecordList';
+import { createListQueryOptions, useRecordList } from './useRecordList';
+import { useCanFetch } from './useServerQuery';
 
 const FOLLOW_UP_LIST = {
   name: 'followUpList',
   resources: ['followUps'],
-  pageSize: 100,
-  fetchPage: (api, { leadId: _leadId, ...parameters }) => api.listFollowUps(parameters),
+  firstPageSize: 100,
+  fetchPage: (api, parameters) => api.listFollowUps(parameters),
   groupItems: (followUps) => ({ followUps }),
   compare: createComparison((followUp) => followUp.dueAt, 'oldestFirst'),
   createMatcher:
@@ -21,18 +26,41 @@ function getTargetType(record) {
   return record.customer ? 'account' : 'lead';
 }
 
+/** The caller's widest scope, so that the request does not depend on who owns the target. */
+function useRequestScope() {
+  return useScope().isSupervisor ? 'branch' : 'me';
+}
+
 /**
  * The follow-ups of a lead, a draft or an account, by due time. An account also has the open
  * follow-ups of its lead.
  */
 export function useFollowUpListQuery(record) {
   const { agent } = useSession();
-  return useRecordList(FOLLOW_UP_LIST, {
-    scope: record.agentId === agent.id ? 'me' : 'branch',
-    targetType: getTargetType(record),
-    targetId: record.id,
-    leadId: record.leadId,
-  });
+  const target = { targetType: getTargetType(record), targetId: record.id };
+  return useRecordList(
+    FOLLOW_UP_LIST,
+    { ...target, leadId: record.leadId, scope: record.agentId === agent.id ? 'me' : 'branch' },
+    { ...target, scope: useRequestScope() },
+  );
+}
+
+/**
+ * Requests a record's follow-ups together with the record, instead of after it.
+ * @param {'lead' | 'account'} targetType
+ * @param recordQuery The result of `useRecordQuery` for `targetId`.
+ */
+export function useFollowUpPrefetch(targetType, targetId, recordQuery) {
+  const queryClient = useQueryClient();
+  const { api } = useRuntime();
+  const scope = useRequestScope();
+  const shouldFetch = useCanFetch() && recordQuery.isLoading;
+
+  useEffect(() => {
+    if (!shouldFetch) return;
+    const parameters = { targetType, targetId, scope };
+    queryClient.prefetchInfiniteQuery(createListQueryOptions(FOLLOW_UP_LIST, api, parameters));
+  }, [api, queryClient, scope, shouldFetch, targetId, targetType]);
 }
 
 /**

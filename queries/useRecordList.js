@@ -6,7 +6,9 @@ import { listPagedItems, listStoredItems } from './listItems';
 import { useRecords, useSnapshot } from './useRecords';
 import { OFFLINE_ERROR, useCanFetch, useIsOnline, useRefresh } from './useServerQuery';
 
-const PAGE_SIZE = 25;
+const FIRST_PAGE_SIZE = 25;
+// The server's maximum. A refetch requests the loaded pages one after another, so they must be few.
+const LATER_PAGE_SIZE = 100;
 
 /**
  * @typedef {object} ListDefinition
@@ -17,7 +19,7 @@ const PAGE_SIZE = 25;
  * @property {(filters, timeZone) => (record) => boolean} createMatcher The server's filter.
  * @property {(left, right) => number} compare The server's order.
  * @property {(filters) => boolean} [isServerOnly] Online, adds nothing to the server's pages.
- * @property {number} [pageSize]
+ * @property {number} [firstPageSize]
  */
 
 /** Returns the filters that are set, with a stable identity while their values stay the same. */
@@ -26,26 +28,35 @@ function useActiveFilters(filters) {
   return useMemo(() => Object.fromEntries(JSON.parse(json)), [json]);
 }
 
+/** Returns the options of the infinite query that holds the server's pages of a list. */
+export function createListQueryOptions(definition, api, parameters) {
+  const { name, fetchPage, firstPageSize = FIRST_PAGE_SIZE } = definition;
+  return {
+    queryKey: [name, parameters],
+    queryFn: ({ pageParam: cursor }) =>
+      fetchPage(api, { ...parameters, cursor, limit: cursor ? LATER_PAGE_SIZE : firstPageSize }),
+    initialPageParam: undefined,
+    getNextPageParam: (page) => page.nextCursor,
+  };
+}
+
 /**
  * Reads a paged list. The agent's own list comes from the snapshot until the server answers, and
  * whenever it does not. Returns `{ listProps, totalCount, firstPage, isStored, records }`, where
  * `listProps` are props of `PagedList`.
  * @param {ListDefinition} definition
  * @param filters Query parameters, including `scope` and `agentId`. Empty ones are ignored.
+ * @param [requestParameters] Sent to the server in place of the filters.
  */
-export function useRecordList(definition, allFilters) {
-  const { name, resources, fetchPage, groupItems, createMatcher, compare } = definition;
-  const { pageSize = PAGE_SIZE } = definition;
+export function useRecordList(definition, allFilters, requestParameters) {
+  const { resources, groupItems, createMatcher, compare } = definition;
+  const { firstPageSize = FIRST_PAGE_SIZE } = definition;
   const { agent, timeZone, runtime } = useSession();
   const filters = useActiveFilters(allFilters);
   const snapshot = useSnapshot();
   const isOnline = useIsOnline();
   const query = useInfiniteQuery({
-    queryKey: [name, filters],
-    queryFn: ({ pageParam }) =>
-      fetchPage(runtime.api, { ...filters, limit: pageSize, cursor: pageParam }),
-    initialPageParam: undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...createListQueryOptions(definition, runtime.api, requestParameters ?? filters),
     enabled: useCanFetch(),
   });
   const onRefresh = useRefresh(query.refetch);
@@ -92,8 +103,8 @@ export function useRecordList(definition, allFilters) {
 
   // The stored list is cut to one page meanwhile, so that the server's answer does not shorten it.
   const items = useMemo(
-    () => (isAwaitingServer ? matchingItems.slice(0, pageSize) : matchingItems),
-    [isAwaitingServer, matchingItems, pageSize],
+    () => (isAwaitingServer ? matchingItems.slice(0, firstPageSize) : matchingItems),
+    [isAwaitingServer, matchingItems, firstPageSize],
   );
 
   function getTotalCount() {

@@ -1,4 +1,4 @@
-import { QueryObserver } from '@tanstack/react-query';
+import { InfiniteQueryObserver, QueryObserver } from '@tanstack/react-query';
 import { subscribeToChanges } from '../../queries/liveUpdates';
 import { createQueryClient } from '../../queries/queryClient';
 import { createObservable } from '../../sync/observable';
@@ -84,4 +84,44 @@ test('a query out of view is refetched only when it returns', async () => {
   setVisible(true);
 
   expect(queryFn).toHaveBeenCalledTimes(1);
+});
+
+describe('a branch list with 4 pages', () => {
+  const PAGE_COUNT = 4;
+
+  async function observeList() {
+    const queryClient = createQueryClient();
+    const lastChange = createObservable(null);
+    const queryFn = jest.fn(async () => ({}));
+    const observer = new InfiniteQueryObserver(queryClient, {
+      queryKey: ['leadList', { scope: 'branch' }],
+      queryFn,
+      initialPageParam: 0,
+      getNextPageParam: (_page, pages) => pages.length,
+    });
+    registerCleanup(observer.subscribe(() => {}));
+    registerCleanup(subscribeToChanges({ lastChange }, queryClient));
+    for (let index = 0; index < PAGE_COUNT; index += 1) await observer.fetchNextPage();
+    queryFn.mockClear();
+    return { queryFn, observer, lastChange };
+  }
+
+  test("is only marked stale by a colleague's change", async () => {
+    const { queryFn, observer, lastChange } = await observeList();
+
+    lastChange.setValue({ isOwn: false });
+    await finishRefetches();
+
+    expect(queryFn).not.toHaveBeenCalled();
+    expect(observer.getCurrentResult().isStale).toBe(true);
+  });
+
+  test("is refetched after the agent's own change", async () => {
+    const { queryFn, lastChange } = await observeList();
+
+    lastChange.setValue({ isOwn: true });
+    await finishRefetches();
+
+    expect(queryFn).toHaveBeenCalledTimes(PAGE_COUNT);
+  });
 });
