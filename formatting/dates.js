@@ -1,7 +1,6 @@
 import {
   countDaysBetween,
   getAge,
-  getBankDate,
   getBankDateTime,
   getWeekdayIndex,
   parseDate,
@@ -36,6 +35,24 @@ const WEEKDAY_NAMES = [
 ];
 const ADJACENT_DAY_NAMES = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 const DAYS_PER_WEEK = 7;
+const MINUTE_MS = 60_000;
+const MAX_CACHED_WALL_CLOCKS = 500;
+
+const wallClockCache = new Map();
+
+/** `getBankDateTime`, cached by minute: one label needs up to seven, and Hermes's Intl is slow. */
+function getWallClock(instant, timeZone) {
+  const key = `${timeZone} ${Math.floor(new Date(instant) / MINUTE_MS)}`;
+  if (!wallClockCache.has(key)) {
+    if (wallClockCache.size >= MAX_CACHED_WALL_CLOCKS) wallClockCache.clear();
+    wallClockCache.set(key, getBankDateTime(instant, timeZone));
+  }
+  return wallClockCache.get(key);
+}
+
+function getWallDate(instant, timeZone) {
+  return getWallClock(instant, timeZone).date;
+}
 
 function splitDate(date) {
   const [year, month, day] = date.split('-').map(Number);
@@ -49,7 +66,7 @@ function formatDayAndMonth(date) {
 
 /** Returns the number of bank days from `now` to `instant`; negative for the past. */
 function getDayOffset(instant, timeZone, now) {
-  return countDaysBetween(getBankDate(now, timeZone), getBankDate(instant, timeZone));
+  return countDaysBetween(getWallDate(now, timeZone), getWallDate(instant, timeZone));
 }
 
 /** Returns "14 Mar 1994" for a typed or YYYY-MM-DD date. Other text is unchanged. */
@@ -68,20 +85,20 @@ export function formatAge(text, today) {
 
 /** Returns "4:30 pm". */
 export function formatTime(instant, timeZone) {
-  const { hour, minute } = getBankDateTime(instant, timeZone);
+  const { hour, minute } = getWallClock(instant, timeZone);
   return `${hour % 12 || 12}:${String(minute).padStart(2, '0')} ${hour < 12 ? 'am' : 'pm'}`;
 }
 
 /** Returns "11 Jan", with the year when it is not the current one. */
 export function formatDate(instant, timeZone, now = Date.now()) {
-  const date = getBankDate(instant, timeZone);
-  const isCurrentYear = splitDate(date).year === splitDate(getBankDate(now, timeZone)).year;
+  const date = getWallDate(instant, timeZone);
+  const isCurrentYear = splitDate(date).year === splitDate(getWallDate(now, timeZone)).year;
   return isCurrentYear ? formatDayAndMonth(date) : formatCalendarDate(date);
 }
 
 /** Returns "Monday, 11 January". */
 export function formatLongDate(instant, timeZone) {
-  const date = getBankDate(instant, timeZone);
+  const date = getWallDate(instant, timeZone);
   const { day, monthName } = splitDate(date);
   return `${WEEKDAY_NAMES[getWeekdayIndex(date)]}, ${day} ${monthName}`;
 }
@@ -98,7 +115,7 @@ export function formatRelativeDay(instant, timeZone, now = Date.now()) {
   if (dayOffset in ADJACENT_DAY_NAMES) return ADJACENT_DAY_NAMES[dayOffset];
   if (Math.abs(dayOffset) >= DAYS_PER_WEEK) return formatDate(instant, timeZone, now);
   if (dayOffset < 0) return `${-dayOffset} days ago`;
-  return WEEKDAY_NAMES[getWeekdayIndex(getBankDate(instant, timeZone))].slice(0, 3);
+  return WEEKDAY_NAMES[getWeekdayIndex(getWallDate(instant, timeZone))].slice(0, 3);
 }
 
 /** As `formatRelativeDay`, with the time from today onwards: "Today, 4:30 pm", "Wed, 11:00 am". */
