@@ -1,3 +1,4 @@
+import { useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState } from 'react';
 
@@ -6,6 +7,11 @@ import { createPersistOptions, createQueryClient } from '../queries/queryClient'
 import { BankCalendarProvider } from './BankCalendarContext';
 import { ScopeProvider } from './ScopeContext';
 import { useRuntime } from './SessionContext';
+
+/** Waits for the stored queries, so that the dashboard opens with its figures and no placeholder. */
+function RestoreGate({ children }) {
+  return useIsRestoring() ? null : children;
+}
 
 /** State that belongs to one sign-in, and is discarded with it. */
 export function AgentProviders({ children }) {
@@ -25,7 +31,9 @@ export function AgentProviders({ children }) {
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
       <BankCalendarProvider>
-        <ScopeProvider>{children}</ScopeProvider>
+        <ScopeProvider>
+          <RestoreGate>{children}</RestoreGate>
+        </ScopeProvider>
       </BankCalendarProvider>
     </PersistQueryClientProvider>
   );
