@@ -1,12 +1,8 @@
 import { selectBranchAgents } from '../agents/queries.js';
 import { matchScope } from '../auth/scope.js';
-import { empty, join, queryRow, raw, sql } from '../database/sql.js';
+import { empty, join, queryRow, raw, selectJsonArray, sql } from '../database/sql.js';
 import { selectPendingItems } from '../pending-items/queries.js';
 import { matchRange } from '../records/filters.js';
-
-function selectJsonArray(select) {
-  return sql`(SELECT coalesce(json_agg(selected), '[]') FROM (${select}) AS selected)`;
-}
 
 /**
  * Reads everything that the dashboard shows in one statement, so that its figures agree.

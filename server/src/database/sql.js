@@ -34,11 +34,16 @@ export function joinConditions(conditions) {
 }
 
 /**
- * Selects the timestamp `expression` as ISO text, for a response. Parsing it into a Date and
- * serializing that would take a quarter of the CPU time of a page.
+ * Selects the timestamp `expression` in the API's ISO form, which PostgreSQL's JSON does not use.
+ * Text is also much cheaper to parse and serialize than a Date.
  */
 export function selectIsoTime(expression) {
   return raw(`to_char(${expression} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`);
+}
+
+/** Selects the rows of `select`, in order, as one JSON array. */
+export function selectJsonArray(select) {
+  return sql`(SELECT coalesce(json_agg(selected), '[]') FROM (${select}) AS selected)`;
 }
 
 /** `table` and the keys of `row` are identifiers: they must not come from a request. */

@@ -2,7 +2,7 @@ import { normalizeIdentifier } from '@swagat/rules';
 import { z } from 'zod';
 import { matchScope } from '../auth/scope.js';
 import { queryPage } from '../database/paging.js';
-import { queryRow, queryRows, sql } from '../database/sql.js';
+import { queryRow, queryRows, selectIsoTime, sql } from '../database/sql.js';
 import { textSchema } from '../http/schemas.js';
 
 const KIT_ORDER = {
@@ -14,7 +14,7 @@ const KIT_ORDER = {
 
 const SELECT_KITS = sql`
   SELECT id, kit_number AS "kitNumber", branch_id AS "branchId", agent_id AS "assignedAgentId",
-    status, account_id AS "accountId", issued_at AS "issuedAt"
+    status, account_id AS "accountId", ${selectIsoTime('issued_at')} AS "issuedAt"
   FROM instakits`;
 
 /** A supervisor, too, sees only their own kits. */

@@ -1,7 +1,7 @@
 import { ACCOUNT_COLUMNS } from '../accounts/queries.js';
 import { matchScope } from '../auth/scope.js';
-import { createTimeOrder, queryRowsAfterCursor } from '../database/paging.js';
-import { queryRow, sql } from '../database/sql.js';
+import { createTimeOrder, selectRowsAfterCursor } from '../database/paging.js';
+import { queryRow, selectJsonArray, sql } from '../database/sql.js';
 import { FOLLOW_UP_ORDER, IS_OPEN_FOLLOW_UP, SELECT_FOLLOW_UPS } from '../follow-ups/queries.js';
 
 export const IS_PENDING_ACCOUNT = sql`accounts.status <> 'active'`;
@@ -23,40 +23,40 @@ export function selectPendingItems(caller, query) {
     WHERE ${matchScope('follow_ups', caller, query)} AND ${IS_OPEN_FOLLOW_UP}`;
 }
 
-export function countPendingItems(database, caller, query, todayRange) {
-  return queryRow(
-    database,
-    sql`SELECT count(*) FILTER (WHERE kind = 'account')::int AS accounts,
-          count(*) FILTER (WHERE kind = 'follow_up')::int AS "followUps",
-          count(*) FILTER (WHERE due_at < ${todayRange.end})::int AS due
-        FROM (${selectPendingItems(caller, query)}) AS items`,
-  );
+function selectCounts(caller, query, todayRange) {
+  return sql`(
+    SELECT json_build_object(
+      'accounts', count(*) FILTER (WHERE kind = 'account'),
+      'followUps', count(*) FILTER (WHERE kind = 'follow_up'),
+      'due', count(*) FILTER (WHERE due_at < ${todayRange.end})
+    ) FROM (${selectPendingItems(caller, query)}) AS items
+  )`;
 }
 
-/** Returns up to `query.limit` + 1 PendingItems of the kind `account`, earliest due first. */
-export async function listAccountItems(database, caller, query) {
-  const accounts = await queryRowsAfterCursor(database, {
+/**
+ * Returns `{ accounts, followUps, counts }`: up to `query.limit` + 1 rows of each kind that
+ * `query.kind` allows, earliest due first. `counts` is null when `query` has a cursor.
+ */
+export function queryPendingRecords(database, caller, query, todayRange) {
+  const { kind, limit, cursor } = query;
+  const selectKind = (rowKind, options) =>
+    kind && kind !== rowKind
+      ? sql`'[]'::json`
+      : selectJsonArray(selectRowsAfterCursor({ ...options, limit, cursor }));
+
+  const accounts = selectKind('account', {
     select: sql`SELECT ${ACCOUNT_COLUMNS} FROM accounts`,
     conditions: [matchScope('accounts', caller, query), IS_PENDING_ACCOUNT],
     order: PENDING_ACCOUNT_ORDER,
-    limit: query.limit,
-    cursor: query.cursor,
   });
-  return accounts.map((account) => {
-    return { id: account.id, kind: 'account', dueAt: account.submittedAt, account, followUp: null };
-  });
-}
-
-/** As `listAccountItems`, for the kind `follow_up`. */
-export async function listFollowUpItems(database, caller, query) {
-  const followUps = await queryRowsAfterCursor(database, {
+  const followUps = selectKind('follow_up', {
     select: SELECT_FOLLOW_UPS,
     conditions: [matchScope('follow_ups', caller, query), IS_OPEN_FOLLOW_UP],
     order: FOLLOW_UP_ORDER,
-    limit: query.limit,
-    cursor: query.cursor,
   });
-  return followUps.map((followUp) => {
-    return { id: followUp.id, kind: 'follow_up', dueAt: followUp.dueAt, account: null, followUp };
-  });
+  const counts = cursor ? sql`NULL` : selectCounts(caller, query, todayRange);
+  return queryRow(
+    database,
+    sql`SELECT ${accounts} AS accounts, ${followUps} AS "followUps", ${counts} AS counts`,
+  );
 }
