@@ -67,6 +67,22 @@ for (const [screenName, path] of Object.entries(SCREEN_PATHS)) {
   });
 }
 
+test('an autosave makes one request', async ({ agent, factories, openApp, page, server }) => {
+  const { getButton, getText, openTab } = createAccountSteps(page);
+  const { takeRequests } = recordRequests(page, server.url);
+  await factories.createDraft(agent, { customer: { fullName: DRAFT }, currentStep: 2 });
+  await openApp();
+  await openTab('Accounts');
+  await openTab('Drafts');
+  await getButton(`Continue: ${DRAFT}`).click();
+  await takeRequests();
+
+  await page.getByRole('textbox', { name: 'Address' }).fill('4 Lake View, Pune');
+  await expect(getText('Saved')).toBeVisible();
+
+  expect((await takeRequests()).map((request) => request.method())).toEqual(['PUT']);
+});
+
 for (const screenName of ['a lead', 'an account']) {
   test(`${screenName} that is not on the phone is requested together with its follow-ups`, async ({
     agent,

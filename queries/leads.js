@@ -60,6 +60,9 @@ export function useMobileMatchesQuery(mobileText, excludedIds) {
     queryKey: ['mobileMatches', { mobile }],
     fetchData: (api) => api.lookUpMobile(mobile),
     enabled: Boolean(mobile),
+    // Asked once each time that the number is shown, and not again after every autosave.
+    staleTime: 'static',
+    gcTime: 0,
   });
   const allMatches = mobile
     ? [...listStoredMatches(records, mobile), ...(data?.matches ?? [])]

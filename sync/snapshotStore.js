@@ -7,6 +7,8 @@ import { indexRecords } from './records';
 const CACHE_NAME = 'snapshot';
 // The queue already shows this phone's own changes, so the download can wait and save mobile data.
 const REFRESH_DELAY_MS = 30_000;
+// Each change restarts the delay, up to this limit, so that autosaves do not cause downloads.
+const MAX_REFRESH_DELAY_MS = 5 * 60_000;
 
 /**
  * The agent's open work, downloaded in one request and kept for offline use. `snapshot` holds null
@@ -49,7 +51,7 @@ export function createSnapshotStore({ api, queue, readCache, onRefreshed }) {
     // A download that is still running may predate the change.
     () => (runningRefresh ? runningRefresh.then(scheduleRefresh) : refresh()),
     REFRESH_DELAY_MS,
-    { maxWait: REFRESH_DELAY_MS },
+    { maxWait: MAX_REFRESH_DELAY_MS },
   );
 
   function scheduleRefresh() {
