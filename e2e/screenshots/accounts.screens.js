@@ -44,12 +44,13 @@ async function createDrafts(factories, agent) {
 
 test('the list and each status', async ({ agent, factories, openApp, page, capture }) => {
   const { getButton, getRow, openAccount, openTab } = createAccountSteps(page);
-  for (const [fullName, status, fields] of ACCOUNTS) {
-    const lead = await factories.createLead(agent, { fullName });
+  for (const [index, [fullName, status, fields]] of ACCOUNTS.entries()) {
+    const mobile = `98450${10353 + index * 1117}`;
+    const lead = await factories.createLead(agent, { fullName, mobile });
     await factories.createAccount(agent, {
       status,
       leadId: lead.id,
-      customer: { fullName },
+      customer: { fullName, mobile },
       ...fields,
     });
   }

@@ -175,6 +175,38 @@ test('lost lead with a long name', async ({ agent, factories, openApp, page, cap
   await capture('form-edit', { isTall: true });
 });
 
+test.describe('detail without a stored copy', () => {
+  let leadPath;
+
+  test.beforeEach(async ({ agent, factories, openApp, page, holdRequests }) => {
+    leadPath = `/leads/${(await factories.createLead(agent)).id}`;
+    await holdRequests('/offline-snapshot');
+    await openApp();
+    await openLeads(page);
+  });
+
+  test('loading', async ({ page, capture, holdRequests }) => {
+    await holdRequests(leadPath);
+    await page.getByTestId('lead-row').click();
+    await expect(page.getByRole('progressbar')).toBeVisible();
+    await capture('detail-loading');
+  });
+
+  test('failed', async ({ page, capture, failRequests }) => {
+    await failRequests(leadPath);
+    await page.getByTestId('lead-row').click();
+    await expect(page.getByText("Couldn't load this lead")).toBeVisible();
+    await capture('detail-error');
+  });
+
+  test('not found', async ({ page, capture, failRequests }) => {
+    await failRequests(leadPath, { status: 404, code: 'not_found' });
+    await page.getByTestId('lead-row').click();
+    await expect(page.getByText("Couldn't find this lead")).toBeVisible();
+    await capture('detail-not-found');
+  });
+});
+
 test('lead with a draft', async ({ agent, factories, openApp, page, capture }) => {
   const lead = await factories.createLead(agent, { fullName: 'मीरा जोशी' });
   await factories.createDraft(agent, { leadId: lead.id });

@@ -1,14 +1,17 @@
 /**
  * Adds fixtures for `npm run screenshots` to those of ../support.
  *
- * - `capture(name, { isTall })`: writes screenshots/<size>/<area>-<name>.png for each phone size,
- *   and fails on a serious accessibility violation. `isTall` adds an image of the unscrolled rest.
- * - `holdRequests(path)` and `failRequests(path)`: for loading and error states. The path
- *   '/offline-snapshot' keeps the phone from having stored data to show instead.
+ * - `capture(name, { isTall })`: writes screenshots/<size>/<area>-<name>.png for each phone size
+ *   and for the smallest at 130% text size, and fails on a serious accessibility violation.
+ *   `isTall` adds an image of the unscrolled rest.
+ * - `holdRequests(path)` and `failRequests(path, { status, code })`: for loading and error states.
+ *   The path '/offline-snapshot' keeps the phone from having stored data to show instead.
  */
 import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { test as baseTest, expect } from '../support/index.js';
+import { scaleText } from './scaleText.js';
+import { createStaffFactories } from './staffFactories.js';
 
 export { expect };
 
@@ -16,6 +19,7 @@ const OUTPUT_DIRECTORY = new URL('../../screenshots', import.meta.url).pathname;
 // The default size is last, so that the test goes on in it.
 const PHONE_SIZES = [
   { width: 360, height: 640 },
+  { width: 360, height: 640, textPercent: 130 },
   { width: 390, height: 844 },
 ];
 const TALL_SIZE = { width: 390, height: 1700 };
@@ -30,19 +34,27 @@ async function findSeriousViolations(page) {
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`));
 }
 
+async function writeScreenshot(page, { width, height, textPercent }, fileName) {
+  await page.setViewportSize({ width, height });
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  const restoreText = textPercent ? await scaleText(page, textPercent / 100) : null;
+  const sizeName = `${width}x${height}${textPercent ? `-text-${textPercent}` : ''}`;
+  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, sizeName, fileName) });
+  await restoreText?.();
+}
+
 function routeApiPath({ page, server }, apiPath, handleRoute) {
   return page.route((url) => url.origin === server.url && url.pathname === apiPath, handleRoute);
 }
 
 export const test = baseTest.extend({
+  factories: ({ factories }, use) => use({ ...factories, ...createStaffFactories(factories) }),
+
   capture: ({ page }, use, testInfo) =>
     use(async (name, { isTall = false } = {}) => {
       const fileName = `${path.basename(testInfo.file, '.screens.js')}-${name}.png`;
       for (const size of isTall ? [TALL_SIZE, ...PHONE_SIZES] : PHONE_SIZES) {
-        await page.setViewportSize(size);
-        await page.waitForTimeout(LAYOUT_DELAY_MS);
-        const sizeName = `${size.width}x${size.height}`;
-        await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, sizeName, fileName) });
+        await writeScreenshot(page, size, fileName);
       }
       expect.soft(await findSeriousViolations(page), `violations in ${fileName}`).toEqual([]);
     }),
@@ -51,12 +63,12 @@ export const test = baseTest.extend({
     use((apiPath) => routeApiPath({ page, server }, apiPath, () => {})),
 
   failRequests: ({ page, server }, use) =>
-    use((apiPath) =>
+    use((apiPath, { status = 500, code = 'internal_error' } = {}) =>
       routeApiPath({ page, server }, apiPath, (route) =>
         route.fulfill({
-          status: 500,
+          status,
           headers: { 'Access-Control-Allow-Origin': '*' },
-          json: { code: 'internal_error', message: 'Internal error' },
+          json: { code, message: code },
         }),
       ),
     ),
