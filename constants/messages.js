@@ -50,7 +50,7 @@ const ERROR_MESSAGES = {
   draft_already_submitted: 'This draft was already submitted. You will find it in Accounts.',
   lead_lost: 'This lead is marked as lost. Reopen it, or submit without it.',
   lead_converted: 'This lead is converted, so it cannot be deleted or change status.',
-  status_transition_invalid: 'The lead cannot move to that status from its current one.',
+  status_transition_invalid: "This lead's status has changed meanwhile. Check its status history.",
   account_not_editable:
     'Details cannot be edited while KYC is being checked or once it is verified.',
   kyc_already_verified: 'KYC is already verified for this account.',
@@ -132,6 +132,8 @@ const FIELD_ERROR_MESSAGES = {
   password_too_short: `Use at least ${PASSWORD_MIN_LENGTH} characters.`,
   password_unchanged: 'Choose a password that differs from your current one.',
   password_mismatch: 'The passwords do not match. Type the new one again.',
+  password_possibly_changed:
+    'This is not your current password. Your earlier try may have changed it: sign in with the new one to check.',
   password_incorrect: 'This is not your current password. Type it again.',
 };
 

@@ -84,7 +84,7 @@ export function DataDeletionScreen({ navigation }) {
         </ActionBar>
       )}
       <ConfirmSheet
-        isVisible={isConfirming}
+        isVisible={isConfirming && !isOpen}
         title="Ask the bank to delete your data?"
         message="Once the bank completes the request, it cannot be undone."
         confirmLabel="Send request"

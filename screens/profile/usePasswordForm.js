@@ -1,4 +1,5 @@
 import { validatePasswordChange } from '@swagat/rules';
+import { useState } from 'react';
 
 import { showToast, useValidatedForm } from '../../components';
 import { isConnectionError } from '../../constants/messages';
@@ -17,6 +18,20 @@ function validatePasswords(passwords) {
 export function usePasswordForm() {
   const { changePassword } = useSession();
   const form = useValidatedForm({ defaultValues: EMPTY_PASSWORDS, validate: validatePasswords });
+  const [hasUnansweredAttempt, setHasUnansweredAttempt] = useState(false);
+
+  function showFailure(error) {
+    const isIncorrect = error.fieldErrors?.currentPassword === 'password_incorrect';
+    if (isConnectionError(error)) {
+      setHasUnansweredAttempt(true);
+      showErrorToast({ code: 'offline' });
+    } else if (isIncorrect && hasUnansweredAttempt) {
+      // The route has no idempotency key, so a retry fails if only the first response was lost.
+      form.showFieldErrors({ currentPassword: 'password_possibly_changed' });
+    } else if (!form.showFieldErrors(error.fieldErrors)) {
+      showErrorToast(error);
+    }
+  }
 
   async function submitForm() {
     let isChanged = false;
@@ -27,8 +42,7 @@ export function usePasswordForm() {
         showToast({ type: 'success', message: 'Password changed.' });
       })();
     } catch (error) {
-      if (isConnectionError(error)) showErrorToast({ code: 'offline' });
-      else if (!form.showFieldErrors(error.fieldErrors)) showErrorToast(error);
+      showFailure(error);
     }
     return isChanged;
   }

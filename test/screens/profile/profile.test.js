@@ -52,6 +52,16 @@ test('a wrong current password is a field error', async () => {
   expect(await screen.findByText(/not your current password/)).toBeOnTheScreen();
 });
 
+test('a retry after a lost response says that the password may have changed', async () => {
+  server.dropResponses('POST /auth/password', { count: 1 });
+  await submitPasswords();
+  await screen.findByText(/^This needs a connection/);
+
+  await pressButton('Save password');
+
+  expect(await screen.findByText(/earlier try may have changed it/)).toBeOnTheScreen();
+});
+
 test('a mistyped repetition is not sent', async () => {
   await submitPasswords({ repeated: 'three plain word' });
 
@@ -85,4 +95,15 @@ test('offline, a deletion request says that it needs a connection', async () => 
   await pressButton('Send request');
 
   expect(await screen.findByText(/^This needs a connection/)).toBeOnTheScreen();
+});
+
+test('a deletion request whose response was lost closes its confirmation', async () => {
+  server.dropResponses('POST /deletion-requests', { count: 1 });
+  await pressButton(/Request data deletion/);
+  await pressButton('Request data deletion');
+
+  await pressButton('Send request');
+
+  await screen.findByText('Request sent');
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Send request' })).toBeNull());
 });
