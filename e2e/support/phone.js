@@ -77,8 +77,13 @@ export async function startPhone(page, apiUrl) {
 
     /** Denies the camera for good. */
     async denyCamera() {
-      await context.clearPermissions();
-      await context.grantPermissions([LOCAL_NETWORK_PERMISSION]);
+      // `context.clearPermissions` would also refuse the API requests of that moment.
+      const { targetInfo } = await devTools.send('Target.getTargetInfo');
+      await devTools.send('Browser.setPermission', {
+        browserContextId: targetInfo.browserContextId,
+        permission: { name: 'camera' },
+        setting: 'denied',
+      });
     },
 
     /** Shows `text` to the scanner, which must be open. */
