@@ -36,7 +36,7 @@ export { CheckboxMark, RadioMark } from './SelectionMark';
 export { SkeletonBlock, Skeleton, ListSkeleton, DetailSkeleton } from './Skeleton';
 export { StateCard, LoadErrorCard } from './StateCard';
 export { StepProgress } from './StepProgress';
-export { showToast, ToastHost } from './toast';
+export { hideToast, showToast, ToastHost } from './toast';
 export { Touchable } from './Touchable';
 export { useAsyncAction } from './useAsyncAction';
 export { Field } from './form/Field';

@@ -39,6 +39,11 @@ export function showToast({ type = 'info', message }) {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+export function hideToast() {
+  visibleToast = null;
+  Toast.hide();
+}
+
 function renderToast({ type, text1, isVisible }) {
   if (!isVisible) return null;
   const { icon, tone } = TOAST_TYPES[type];

@@ -8,6 +8,15 @@ import { useServerQuery } from './useServerQuery';
 
 const NOT_FOUND_ERROR = new SyncError('not_found');
 
+/** Returns the highest version of the record `id` in any cached list, or 0. */
+function findListedVersion(queryClient, id) {
+  return queryClient
+    .getQueriesData({})
+    .flatMap(([, data]) => data?.pages ?? [])
+    .flatMap((page) => page.items)
+    .reduce((version, item) => (item.id === id ? Math.max(version, item.version) : version), 0);
+}
+
 /**
  * Reads one record, from the phone at once and from the server when it answers. Returns `{ data,
  * isOwn, isLoading, error, refresh }`. `error` is set only without `data`; its code is `not_found`
@@ -31,8 +40,11 @@ export function useRecordQuery({ resource, id, fetchRecord }) {
   const record = useRecords(fetchedLists)[resource].get(id);
 
   const isGone = query.error?.code === 'not_found' && !hasUnsentCommands;
-  const data = isGone ? undefined : record;
-  const missingError = query.data ? NOT_FOUND_ERROR : query.error;
+  // A list row cannot replace an older stored record, because it lacks fields such as `idNumber`.
+  const listedVersion = useMemo(() => findListedVersion(queryClient, id), [queryClient, id]);
+  const isOutdated = record?.version < listedVersion && query.isAwaitingFirstAnswer();
+  const data = isGone || isOutdated ? undefined : record;
+  const missingError = query.data && !record ? NOT_FOUND_ERROR : query.error;
   return {
     data,
     isOwn: data?.agentId === agent.id,

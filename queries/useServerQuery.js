@@ -51,5 +51,7 @@ export function useServerQuery({ fetchData, enabled = true, ...options }) {
     isLoading: !hasData && !error,
     error,
     refresh,
+    // A function, because reading these two makes the component render at each background refetch.
+    isAwaitingFirstAnswer: () => query.isFetching && !query.isFetchedAfterMount,
   };
 }

@@ -12,6 +12,7 @@ import {
 import { COLORS } from '../../constants/theme';
 import { useSession } from '../../context/SessionContext';
 import { joinDetails } from '../../formatting';
+import { openLinkedScreen } from '../../navigation/openLinkedScreen';
 import { ROUTES } from '../../navigation/routes';
 import { useApplicationQuery, useIsSubmitUnsent } from '../../queries/applications';
 import { useRefusedCommand } from '../../queries/unsentChanges';
@@ -143,7 +144,7 @@ function DetailHeader({ application, navigation, onAddFollowUp }) {
     leadId && {
       icon: 'user',
       label: 'View lead',
-      onPress: () => navigation.navigate(ROUTES.leadDetail, { leadId }),
+      onPress: () => openLinkedScreen(navigation, ROUTES.leadDetail, { leadId }),
     },
   ];
 

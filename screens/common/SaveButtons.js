@@ -1,4 +1,4 @@
-import { Button, showToast, useAsyncAction } from '../../components';
+import { Button, hideToast, showToast, useAsyncAction } from '../../components';
 import { showErrorToast } from './showErrorToast';
 
 /**
@@ -13,11 +13,14 @@ import { showErrorToast } from './showErrorToast';
 export function SaveButtons({ form, mutation, onSaved, ...buttonProps }) {
   function createSubmitHandler(save) {
     return form.handleSubmit(async (values) => {
+      // The toast of an earlier failure would outlast this save, and seem to be about it.
+      if (mutation.hasFailed) hideToast();
       try {
         await save(values);
       } catch (error) {
         form.showFieldErrors(error.fieldErrors);
-        showErrorToast(error);
+        // The text for `offline` says to wait for a connection, which these forms need not do.
+        showErrorToast(error.code === 'offline' ? { code: 'network_error' } : error);
         return;
       }
       onSaved(values);
@@ -26,7 +29,7 @@ export function SaveButtons({ form, mutation, onSaved, ...buttonProps }) {
 
   async function saveOnPhone(values) {
     await mutation.saveOnPhone(values);
-    showToast({ type: 'success', message: 'Saved on this phone. It will be sent when it can.' });
+    showToast({ type: 'success', message: 'Saved on this phone. It will be sent later.' });
   }
 
   const sending = useAsyncAction(createSubmitHandler(mutation.send));

@@ -17,6 +17,7 @@ import {
 import { LEAD_SOURCE_LABELS, PRIORITY_LABELS } from '../../constants/labels';
 import { COLORS } from '../../constants/theme';
 import { joinDetails } from '../../formatting';
+import { openLinkedScreen } from '../../navigation/openLinkedScreen';
 import { ROUTES } from '../../navigation/routes';
 import { useLeadQuery } from '../../queries/leads';
 import { useRefusedCommand } from '../../queries/unsentChanges';
@@ -57,7 +58,7 @@ export function LeadDetailScreen({ navigation, route }) {
   }
 
   function openAccount() {
-    navigation.navigate(ROUTES.accountDetail, { accountId: lead.convertedAccountId });
+    openLinkedScreen(navigation, ROUTES.accountDetail, { accountId: lead.convertedAccountId });
   }
 
   function renderSheet() {

@@ -37,7 +37,7 @@ const INPUT_STEP_COMPONENTS = {
 export function Wizard({ draft }) {
   const wizard = useWizardForm(draft);
   const { form, step, autosave } = wizard;
-  const submission = useSubmission(draft, wizard);
+  const submission = useSubmission(draft, wizard, openAccount);
   const savedRefusal = useRefusedCommand(draft.id);
   const refusedCommand = submission.refusedCommand ?? savedRefusal;
 
@@ -76,6 +76,7 @@ export function Wizard({ draft }) {
           {review ? (
             <ReviewStep
               {...review}
+              chosenProductIds={form.getValues('products')}
               isOffline={submission.isOffline}
               isLocked={isLocked}
               onEdit={wizard.editStep}

@@ -8,31 +8,15 @@ import {
   Field,
   Icon,
   IconTile,
-  Notice,
   playSelectionHaptic,
   RowContent,
   Touchable,
   useFormField,
 } from '../../../components';
-import { ACCOUNT_TYPE_LABELS, PRODUCT_CATEGORY_LABELS } from '../../../constants/labels';
+import { PRODUCT_CATEGORY_LABELS } from '../../../constants/labels';
 import { SIZES, SPACING } from '../../../constants/theme';
-import { formatList } from '../../../formatting';
-import { useProductNames, useProductsQuery } from '../../../queries/products';
-
-function ExcludedProductsNotice({ excludedIds, accountType }) {
-  const getProductName = useProductNames();
-  if (excludedIds.length === 0) return null;
-
-  const names = formatList(excludedIds.map(getProductName));
-  const [verb, subject] = excludedIds.length === 1 ? ['is', 'it is'] : ['are', 'they are'];
-  const typeLabel = ACCOUNT_TYPE_LABELS[accountType].label;
-  return (
-    <Notice
-      tone="warning"
-      message={`${names} ${verb} not sold with a ${typeLabel} account, so ${subject} left out.`}
-    />
-  );
-}
+import { useProductsQuery } from '../../../queries/products';
+import { ExcludedProductsNotice } from './ExcludedProductsNotice';
 
 function ProductRow({ product, isChosen, isPreferred, onChosenChange, onPreferredChange }) {
   const category = PRODUCT_CATEGORY_LABELS[product.category];
@@ -77,7 +61,7 @@ export function ProductsCard({ form }) {
   const preferred = useFormField({ form, name: 'preferredProduct' });
   const accountType = form.getValues('accountType');
   const soldProducts = products.filter(({ accountTypes }) => accountTypes.includes(accountType));
-  const { includedIds, excludedIds } = partitionProducts(chosen.value, accountType, products);
+  const { includedIds } = partitionProducts(chosen.value, accountType, products);
 
   function setChosen(productId, isChosen) {
     playSelectionHaptic();
@@ -102,7 +86,7 @@ export function ProductsCard({ form }) {
 
   return (
     <View ref={containerRef} collapsable={false} style={styles.container}>
-      <ExcludedProductsNotice excludedIds={excludedIds} accountType={accountType} />
+      <ExcludedProductsNotice productIds={chosen.value} accountType={accountType} />
       <Card title="Products" caption={includedIds.length > 0 && `${includedIds.length} chosen`}>
         {/* Above the list, which may be long, and always shown, so that the rows never move. */}
         <Field

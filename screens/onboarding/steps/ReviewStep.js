@@ -7,6 +7,7 @@ import { useProductNames } from '../../../queries/products';
 import { getAccountTypeLabel } from '../../accounts/applicationText';
 import { CustomerRows, NomineeRows, QualificationRows } from '../ApplicationRows';
 import { getStepOfPath } from '../fieldSteps';
+import { ExcludedProductsNotice } from './ExcludedProductsNotice';
 
 function ProductInterestRows({ application: { products = [], preferredProduct, nominee, notes } }) {
   const getProductName = useProductNames();
@@ -55,8 +56,11 @@ function ReviewCard({ step, errors, isLocked, onEdit, children }) {
   );
 }
 
-/** `values` and `errors` come from `validateApplication`, so `values` is the account to create. */
-export function ReviewStep({ values, isOffline, ...cardProps }) {
+/**
+ * `values` and `errors` come from `validateApplication`, so `values` is the account to create.
+ * @param {string[]} props.chosenProductIds Includes the products that `values` leaves out.
+ */
+export function ReviewStep({ values, chosenProductIds, isOffline, ...cardProps }) {
   return (
     <>
       {isOffline && (
@@ -66,6 +70,7 @@ export function ReviewStep({ values, isOffline, ...cardProps }) {
           message="No connection. Save it on this phone, and it is submitted once you are back online."
         />
       )}
+      <ExcludedProductsNotice productIds={chosenProductIds} accountType={values.accountType} />
       <ReviewCard step={STEPS.accountType} {...cardProps}>
         <DetailRow label="Type" value={getAccountTypeLabel(values)} />
       </ReviewCard>

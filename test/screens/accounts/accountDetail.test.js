@@ -124,6 +124,16 @@ describe('an account', () => {
     expect(await findButton('View account')).toBeOnTheScreen();
   });
 
+  test('View account on its lead goes back instead of adding a screen', async () => {
+    await openAccount({ leadId: server.createLead().id });
+    await pressButton('View lead');
+    await pressButton('View account');
+
+    await pressButton('Go back');
+
+    expect(await screen.findByRole('tab', { name: 'Dashboard' })).toBeOnTheScreen();
+  });
+
   test('Add follow-up saves a follow-up for the account', async () => {
     await openAccount();
 

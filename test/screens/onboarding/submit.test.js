@@ -79,6 +79,7 @@ test('a failed Submit shows a toast and stays on Review', async () => {
 
 test('a retry after a lost response creates one account', async () => {
   const { server, lead } = await renderConversion();
+  server.failRequests('GET /accounts/{id}');
   const stopDropping = server.dropResponses(SUBMIT_ROUTE);
   await pressSubmit();
   await findSaveOnPhone();
@@ -88,6 +89,33 @@ test('a retry after a lost response creates one account', async () => {
 
   await findAccountDetail();
   expect(server.store.accounts).toMatchObject([{ leadId: lead.id }]);
+});
+
+test('a Submit whose response was lost opens the account by itself', async () => {
+  const { server } = await renderDraft();
+  server.dropResponses(SUBMIT_ROUTE, { count: 1 });
+
+  await pressSubmit();
+
+  expect(await findAccountDetail()).toBeOnTheScreen();
+});
+
+test('Review names a chosen product that the submission leaves out', async () => {
+  await renderDraft({ products: ['debit_card', 'business_loan'] });
+
+  expect(screen.getByText(/^Business loan is not sold with a Savings account/)).toBeOnTheScreen();
+});
+
+test("a successful retry removes the failure's toast", async () => {
+  const { server } = await renderDraft();
+  server.failRequests(SUBMIT_ROUTE, { count: 1 });
+  await pressSubmit();
+  await screen.findByText(/^The server had a problem/);
+
+  await pressSubmit();
+
+  await findAccountDetail();
+  expect(screen.queryByText(/^The server had a problem/)).toBeNull();
 });
 
 test('an edit after a failed Submit is saved, and nothing is submitted', async () => {

@@ -147,3 +147,18 @@ test('stored items stay listed offline', async () => {
   await getList().findByText(/^No connection/);
   expect(screen.getByText('Harpreet')).toBeVisible();
 });
+
+test('Issue kit after a late KYC result never shows the status in the offline copy', async () => {
+  const account = server.createAccount({ status: 'pending_verification' });
+  const app = await openPending();
+  await app.waitForSnapshot();
+  server.finishKyc(account.id, 'verified');
+  const releaseRequests = server.holdRequests('GET /accounts/{id}');
+
+  await pressButton(app, /^Issue kit/);
+
+  await screen.findByRole('heading', { name: 'Issue Instakit' });
+  expect(screen.queryByText(/^KYC is not verified yet/)).toBeNull();
+  releaseRequests();
+  expect(await screen.findByText('Your kits')).toBeOnTheScreen();
+});
