@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
+import { mkdirSync, readdirSync } from 'node:fs';
 import { get } from 'node:https';
 import { test } from 'node:test';
+import { createScratchPath } from './support/admin.js';
 import {
   createDeployment,
   createStaffedDeployment,
@@ -52,6 +54,25 @@ test('with its own certificate the server speaks only HTTPS, with HSTS', async (
 
   assert.match(headers['strict-transport-security'], /max-age=31536000/);
   await assert.rejects(fetch(`http://127.0.0.1:${server.port}/health`));
+});
+
+test('SIGTERM to npm start reaches the server', async (t) => {
+  const { startServer } = await createStaffedDeployment(t);
+  const server = await startServer({}, ['npm', 'start']);
+
+  server.stop();
+
+  assert.ok(await waitUntil(() => server.getOutput().includes('"stopped"')));
+});
+
+test("npm keeps no log file of an operator command's arguments", async (t) => {
+  const { runScript } = await createStaffedDeployment(t);
+  const logDirectory = createScratchPath();
+  mkdirSync(logDirectory);
+
+  await runScript(['admin', 'erase-customer', '9000012345'], { npm_config_logs_dir: logDirectory });
+
+  assert.deepEqual(readdirSync(logDirectory), []);
 });
 
 test('SIGTERM lets a request in progress finish', async (t) => {

@@ -24,8 +24,8 @@ export function generateKeySetting(id) {
   return `${id}:${randomBytes(32).toString('base64')}`;
 }
 
-async function startServerProcess(env, children) {
-  const child = spawn(process.execPath, ['src/index.js'], { cwd: SERVER_DIRECTORY, env });
+async function startServerProcess(env, children, command = [process.execPath, 'src/index.js']) {
+  const child = spawn(command[0], command.slice(1), { cwd: SERVER_DIRECTORY, env });
   children.push(child);
   const exitCodePromise = once(child, 'close').then(([exitCode]) => exitCode);
   let output = '';
@@ -89,7 +89,8 @@ export async function createDeployment(t, options = {}) {
     factories,
     kycService,
     certificate,
-    startServer: (overrides) => startServerProcess({ ...environment, ...overrides }, children),
+    startServer: (overrides, command) =>
+      startServerProcess({ ...environment, ...overrides }, children, command),
     /** Runs an npm script of the server, and resolves to `{ stdout, stderr }`. */
     runScript: ([name, ...scriptArguments], overrides) =>
       promisify(execFile)('npm', ['run', name, '--', ...scriptArguments], {
