@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.pill,
   },
   pill: { justifyContent: 'center', paddingVertical: SPACING.xs, borderRadius: RADII.pill },
-  large: { minHeight: SIZES.button, paddingHorizontal: SPACING.xxl },
+  large: { minWidth: 88, minHeight: SIZES.button, paddingHorizontal: SPACING.lg },
   small: { minHeight: SIZES.chip, paddingHorizontal: 14 },
   primary: { backgroundColor: COLORS.primary },
   accent: { backgroundColor: COLORS.accent },

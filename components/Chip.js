@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: 13,
+    paddingHorizontal: SPACING.md,
     borderWidth: 1,
     borderColor: COLORS.outline,
     borderRadius: RADII.pill,

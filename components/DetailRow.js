@@ -19,7 +19,7 @@ export function DetailRow({ label, value, placeholder = 'Not given', isStacked =
       <AppText
         variant={isEmpty ? 'caption' : 'value'}
         color={isEmpty ? COLORS.textSecondary : COLORS.text}
-        style={!isStacked && styles.value}
+        style={styles.value}
       >
         {isEmpty ? placeholder : value}
       </AppText>
@@ -29,7 +29,13 @@ export function DetailRow({ label, value, placeholder = 'Not given', isStacked =
 
 const styles = StyleSheet.create({
   // A value too long to fit beside its label moves to the next line whole.
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.lg },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.lg,
+  },
   stack: { gap: 2 },
-  value: { flexGrow: 1, maxWidth: '100%', textAlign: 'right' },
+  value: { maxWidth: '100%' },
 });

@@ -4,20 +4,27 @@ import { COLORS, MAX_FONT_SCALE, RADII, SHADOWS, SIZES, SPACING } from '../const
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+import { useIsShortScreen } from './useIsShortScreen';
 
 /** Bottom padding that lets the last row of a list scroll clear of the button. */
 export const FLOATING_BUTTON_CLEARANCE = SIZES.floatingButton + 2 * SPACING.lg;
 
-/** The add button of a tab. `label` is its accessible name, and is shown when `isExtended`. */
+/**
+ * The add button of a tab. `label` is its accessible name. `isExtended` also shows it, except on a
+ * short screen, where it would cover too much of the list.
+ */
 export function FloatingButton({ label, icon = 'plus', isExtended = false, onPress }) {
+  const isShortScreen = useIsShortScreen();
+  const isLabelShown = isExtended && !isShortScreen;
+
   return (
     <Touchable
       aria-label={label}
       onPress={onPress}
-      style={[styles.button, isExtended && styles.extended]}
+      style={[styles.button, isLabelShown && styles.extended]}
     >
-      <Icon name={icon} size={isExtended ? 22 : 26} color={COLORS.text} />
-      {isExtended && (
+      <Icon name={icon} size={isLabelShown ? 22 : 26} color={COLORS.text} />
+      {isLabelShown && (
         <AppText variant="section" maxFontSizeMultiplier={MAX_FONT_SCALE.bar}>
           {label}
         </AppText>

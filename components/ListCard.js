@@ -9,7 +9,7 @@ import { Touchable } from './Touchable';
 const BORDER_WIDTH = 2;
 
 /**
- * One record in a list. `leading`, `title`, `subtitle` and `trailing` are those of `RowContent`.
+ * One record in a list. The props from `leading` to `trailing` are those of `RowContent`.
  *
  * @param {object} props Other props, such as `aria-label`, are passed to the pressable area.
  * @param {import('react').ReactNode} [props.action] A control beside the pressable area, so that
@@ -20,6 +20,7 @@ const BORDER_WIDTH = 2;
 export function ListCard({
   leading,
   title,
+  titleNote,
   subtitle,
   trailing,
   action,
@@ -42,6 +43,7 @@ export function ListCard({
         <RowContent
           leading={leading}
           title={title}
+          titleNote={titleNote}
           subtitle={subtitle}
           trailing={isRadio ? <RadioMark isChecked={isSelected} /> : trailing}
         />

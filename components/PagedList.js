@@ -62,15 +62,19 @@ export function PagedList({
         {hasRefreshFailed && (
           <RetryNotice message={`Couldn't refresh ${subject}.`} onRetry={onRefresh} />
         )}
+        {/* Adds a gap before the first row, but only if `header` rendered something. */}
+        <View />
       </View>
     );
   }
 
   function renderPlaceholder() {
-    if (error) return <LoadErrorCard error={error} subject={subject} onRetry={onRefresh} />;
+    if (error)
+      return <LoadErrorCard error={error} subject={subject} onRetry={onRefresh} isCollapsible />;
     if (isLoading) return <ListSkeleton />;
-    if (hasFilters) return <StateCard variant="noMatches" action={{ onPress: onClearFilters }} />;
-    return <StateCard {...emptyState} />;
+    if (hasFilters)
+      return <StateCard variant="noMatches" action={{ onPress: onClearFilters }} isCollapsible />;
+    return <StateCard isCollapsible {...emptyState} />;
   }
 
   function renderFooter() {
@@ -124,7 +128,7 @@ function RetryNotice({ message, onRetry }) {
 
 const styles = StyleSheet.create({
   content: { padding: SPACING.lg },
-  header: { gap: SPACING.md, marginBottom: SPACING.md },
+  header: { gap: SPACING.md },
   separator: { height: SPACING.md },
   footer: { marginTop: SPACING.md },
   spinner: { padding: SPACING.md },

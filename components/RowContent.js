@@ -7,16 +7,28 @@ import { AppText } from './AppText';
  * The layout of every row: leading element, title over subtitle, trailing element.
  *
  * @param {object} props
+ * @param {import('react').ReactNode} [props.titleNote] At the end of the title's line, if it fits.
  * @param {import('react').ReactNode} [props.subtitle] A string, or elements that wrap in a line.
  */
-export function RowContent({ leading, title, titleColor, subtitle, trailing }) {
+export function RowContent({ leading, title, titleColor, titleNote, subtitle, trailing }) {
+  const titleText = (
+    <AppText variant="bodyStrong" color={titleColor} numberOfLines={2} style={styles.title}>
+      {title}
+    </AppText>
+  );
+
   return (
     <View style={styles.row}>
       {leading}
       <View style={styles.texts}>
-        <AppText variant="bodyStrong" color={titleColor} numberOfLines={2}>
-          {title}
-        </AppText>
+        {titleNote ? (
+          <View style={styles.titleLine}>
+            {titleText}
+            {titleNote}
+          </View>
+        ) : (
+          titleText
+        )}
         {subtitle ? <RowSubtitle>{subtitle}</RowSubtitle> : null}
       </View>
       {trailing}
@@ -27,7 +39,7 @@ export function RowContent({ leading, title, titleColor, subtitle, trailing }) {
 function RowSubtitle({ children }) {
   if (typeof children !== 'string') return <View style={styles.subtitle}>{children}</View>;
   return (
-    <AppText variant="caption" numberOfLines={3}>
+    <AppText variant="caption" numberOfLines={4}>
       {children}
     </AppText>
   );
@@ -36,5 +48,13 @@ function RowSubtitle({ children }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   texts: { flex: 1 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  title: { maxWidth: '100%' },
   subtitle: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
 });

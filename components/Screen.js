@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, SPACING } from '../constants/theme';
 import { ScrollArea } from './ScrollArea';
 import { SheetHost } from './SheetHost';
+import { useIsShortScreen } from './useIsShortScreen';
 import { useRefreshControl } from './useRefreshControl';
 
 // Room below the caret for the rest of the input and a two-line error.
@@ -64,6 +65,18 @@ export function ScreenBody({ header, onRefresh, contentStyle, children }) {
       </ScrollArea>
       {isScrolled && <View style={[styles.statusBarBackground, { height: insets.top }]} />}
     </View>
+  );
+}
+
+/** A `ScreenBody` whose tall `header` is pinned, except on a short screen, where it scrolls away. */
+export function DetailBody({ header, ...bodyProps }) {
+  const isShortScreen = useIsShortScreen();
+
+  return (
+    <>
+      {!isShortScreen && header}
+      <ScreenBody header={isShortScreen ? header : undefined} {...bodyProps} />
+    </>
   );
 }
 

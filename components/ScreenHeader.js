@@ -6,6 +6,7 @@ import { COLORS, GRADIENTS, MAX_FONT_SCALE, RADII, SIZES, SPACING } from '../con
 import { AppText } from './AppText';
 import { Badge } from './Badge';
 import { IconButton } from './IconButton';
+import { useIsShortScreen } from './useIsShortScreen';
 
 const GRADIENT_START = { x: 0.1, y: 0 };
 const GRADIENT_END = { x: 1, y: 1 };
@@ -34,9 +35,10 @@ export function ScreenHeader({
 }) {
   const insets = useSafeAreaInsets();
   const isCompact = Boolean(onBack || onClose);
+  const isShortScreen = useIsShortScreen();
   const spacing = {
-    paddingTop: insets.top + SPACING.md,
-    paddingBottom: SPACING.lg + overlap,
+    paddingTop: insets.top + (isShortScreen ? SPACING.xs : SPACING.md),
+    paddingBottom: (isShortScreen ? SPACING.md : SPACING.lg) + overlap,
     // The body's own top padding is cancelled too.
     marginBottom: overlap > 0 ? -(overlap + SPACING.lg) : 0,
   };
@@ -46,6 +48,7 @@ export function ScreenHeader({
       colors={GRADIENTS.header}
       start={GRADIENT_START}
       end={GRADIENT_END}
+      testID="screen-header"
       style={[styles.header, spacing, style]}
     >
       {title ? (
@@ -61,7 +64,7 @@ export function ScreenHeader({
               variant={isCompact ? 'heading' : 'title'}
               color={COLORS.onHeader}
               numberOfLines={2}
-              maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+              maxFontSizeMultiplier={MAX_FONT_SCALE.singleLine}
             >
               {title}
             </AppText>

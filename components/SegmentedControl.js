@@ -32,7 +32,13 @@ export function SegmentedControl({ label, options, value, onChange }) {
             onPress={() => selectOption(option)}
             style={styles.target}
           >
-            <View style={[styles.segment, isSelected && styles.selected]}>
+            <View
+              style={[
+                styles.segment,
+                hasCount && styles.countSegment,
+                isSelected && styles.selected,
+              ]}
+            >
               <AppText
                 variant="label"
                 align="center"
@@ -64,5 +70,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
   },
   segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 10, borderRadius: 11 },
+  // Leaves room for five digits on a narrow phone.
+  countSegment: { paddingHorizontal: SPACING.xs },
   selected: { backgroundColor: COLORS.card },
 });

@@ -71,8 +71,11 @@ export const TYPOGRAPHY = {
   badge: { fontFamily: FONTS.bold, fontSize: 12, lineHeight: 17 },
 };
 
-/** Upper bounds on the system text scale: for content, and for bars that cannot scroll. */
-export const MAX_FONT_SCALE = { content: 2, bar: 1.3 };
+/**
+ * Upper bounds on the system text scale: for content, for bars that cannot scroll, and for a
+ * header's title or labels that share one line of a 360-point screen.
+ */
+export const MAX_FONT_SCALE = { content: 2, bar: 1.3, singleLine: 1.1 };
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 };
 

@@ -1,11 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Icon, Touchable } from '../components';
-import { COLORS, FONTS, RADII, SPACING } from '../constants/theme';
+import { COLORS, FONTS, MAX_FONT_SCALE, RADII, SPACING } from '../constants/theme';
 
 const MAX_BADGE_COUNT = 99;
-// Five labels share 360 points, so they can grow only slightly.
-const MAX_LABEL_SCALE = 1.1;
 
 /**
  * The bottom tab bar: `tabBar={(props) => <TabBar {...props} />}`. It reads the screen options
@@ -54,7 +52,7 @@ function Tab({ label, icon, badgeCount, isFocused, onPress }) {
         variant="badge"
         color={color}
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.singleLine}
         style={[styles.label, !isFocused && styles.inactiveLabel]}
       >
         {label}

@@ -1,8 +1,12 @@
+import { createContext, useContext, useLayoutEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, TONES } from '../../constants/theme';
 import { AppText } from '../AppText';
 import { useIosAnnouncement } from '../useIosAnnouncement';
+
+/** Provides `setErrors` of a container that shows its fields' errors, keyed by label, for them. */
+export const SetFieldErrorsContext = createContext(null);
 
 /**
  * A label above `children`, and one message below: `error`, else `warning`, else `helperText`.
@@ -11,6 +15,13 @@ import { useIosAnnouncement } from '../useIosAnnouncement';
  * @param {string} [props.labelHint] Follows the label, such as "(optional)".
  */
 export function Field({ ref, label, labelHint, error, warning, helperText, style, children }) {
+  const setErrors = useContext(SetFieldErrorsContext);
+  const isErrorDelegated = Boolean(setErrors && error);
+
+  useLayoutEffect(() => {
+    setErrors?.((errors) => ({ ...errors, [label]: error }));
+  }, [error, label, setErrors]);
+
   return (
     <View ref={ref} collapsable={false} style={[styles.field, style]}>
       {label ? (
@@ -20,12 +31,14 @@ export function Field({ ref, label, labelHint, error, warning, helperText, style
         </AppText>
       ) : null}
       {children}
-      <FieldMessage error={error} warning={warning} helperText={helperText} />
+      {!isErrorDelegated && (
+        <FieldMessage error={error} warning={warning} helperText={helperText} />
+      )}
     </View>
   );
 }
 
-function FieldMessage({ error, warning, helperText }) {
+export function FieldMessage({ error, warning, helperText }) {
   useIosAnnouncement(!error && warning);
 
   if (error) {

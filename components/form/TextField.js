@@ -107,7 +107,7 @@ const styles = StyleSheet.create({
   prefix: { marginRight: -SPACING.xs },
   multilineIcon: { alignSelf: 'flex-start', marginTop: 14 },
   multilineText: {
-    minHeight: 90,
+    minHeight: 68,
     maxHeight: 156,
     paddingTop: SPACING.md,
     paddingBottom: SPACING.md,

@@ -4,9 +4,9 @@ import {
   ActionBar,
   Button,
   Card,
+  DetailBody,
   HeaderActions,
   Screen,
-  ScreenBody,
   ScreenHeader,
 } from '../../components';
 import { COLORS } from '../../constants/theme';
@@ -15,6 +15,7 @@ import { joinDetails } from '../../formatting';
 import { openLinkedScreen } from '../../navigation/openLinkedScreen';
 import { ROUTES } from '../../navigation/routes';
 import { useApplicationQuery, useIsSubmitUnsent } from '../../queries/applications';
+import { useFollowUpPrefetch } from '../../queries/followUps';
 import { useRefusedCommand } from '../../queries/unsentChanges';
 import { ColleagueNotice } from '../common/ColleagueNotice';
 import { OfflineBanner } from '../common/ConnectionBanner';
@@ -48,6 +49,7 @@ export function AccountDetailScreen({ navigation, route }) {
   const id = accountId ?? draftId;
   const { timeZone } = useSession();
   const query = useApplicationQuery(id);
+  useFollowUpPrefetch('account', id, query);
   const isSubmitUnsent = useIsSubmitUnsent(id);
   const refusedCommand = useRefusedCommand(id);
   const [isAddingFollowUp, setIsAddingFollowUp] = useState(false);
@@ -77,16 +79,21 @@ export function AccountDetailScreen({ navigation, route }) {
 
   return (
     <Screen>
-      <DetailHeader
-        application={application}
-        navigation={navigation}
-        onAddFollowUp={isOwn ? addFollowUp : undefined}
-      />
-      <ScreenBody onRefresh={query.refresh}>
+      <DetailBody
+        header={
+          <DetailHeader
+            application={application}
+            navigation={navigation}
+            onAddFollowUp={isOwn ? addFollowUp : undefined}
+          />
+        }
+        onRefresh={query.refresh}
+      >
         {refusedCommand ? (
           <RefusalNotice command={refusedCommand} onResolved={followRecord} />
         ) : (
-          <OfflineBanner />
+          // The status notice of an unsent application says the same.
+          !isSubmitUnsent && <OfflineBanner />
         )}
         {!isOwn && <ColleagueNotice record={application} />}
         {isDraft ? (
@@ -120,7 +127,7 @@ export function AccountDetailScreen({ navigation, route }) {
             onPress={() => setDiscard({ draft: application, isDone: false })}
           />
         )}
-      </ScreenBody>
+      </DetailBody>
       {isOwn && <NextActionBar application={application} navigation={navigation} />}
       {isAddingFollowUp && (
         <FollowUpSheet target={application} onClose={() => setIsAddingFollowUp(false)} />

@@ -2,8 +2,8 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Avatar, Badge, BadgeRow, Icon, ListCard } from '../../components';
-import { SPACING } from '../../constants/theme';
 import { joinDetails, maskMobile } from '../../formatting';
+import { OwnerLabel } from '../common/OwnerLabel';
 import { SyncBadge } from '../common/SyncBadge';
 import { AccountStatusBadge } from './AccountStatusBadge';
 import { getAccountTypeLabel } from './applicationText';
@@ -18,39 +18,36 @@ export const AccountRow = memo(function AccountRow({
 }) {
   const { customer, products } = account;
   const hiddenProductCount = products.length - SHOWN_PRODUCT_COUNT;
+  const statusBadge = <AccountStatusBadge status={account.status} />;
 
   return (
     <ListCard
       testID="account-row"
       leading={<Avatar name={customer.fullName} />}
       title={customer.fullName}
-      subtitle={joinDetails(
-        getAccountTypeLabel(account),
-        account.branchName,
-        isOwnerShown && account.agentName,
-      )}
-      trailing={<AccountStatusBadge status={account.status} />}
+      subtitle={joinDetails(getAccountTypeLabel(account), account.branchName)}
+      trailing={
+        isOwnerShown ? <OwnerLabel record={account}>{statusBadge}</OwnerLabel> : statusBadge
+      }
       onPress={() => onOpen({ accountId: account.id })}
     >
-      <View style={styles.footer}>
-        <BadgeRow style={styles.badges}>
-          {products.slice(0, SHOWN_PRODUCT_COUNT).map((productId) => (
-            <Badge key={productId} label={getProductName(productId)} />
-          ))}
-          {hiddenProductCount > 0 && <Badge label={`+${hiddenProductCount} more`} />}
-          <SyncBadge record={account} />
-        </BadgeRow>
+      <BadgeRow>
+        {products.slice(0, SHOWN_PRODUCT_COUNT).map((productId) => (
+          <Badge key={productId} label={getProductName(productId)} />
+        ))}
+        {hiddenProductCount > 0 && (
+          <AppText variant="caption">{`+${hiddenProductCount} more`}</AppText>
+        )}
+        <SyncBadge record={account} />
         <View style={styles.mobile}>
           <Icon name="phone" size={13} />
           <AppText variant="caption">{maskMobile(customer.mobile)}</AppText>
         </View>
-      </View>
+      </BadgeRow>
     </ListCard>
   );
 });
 
 const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
-  badges: { flex: 1 },
-  mobile: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingVertical: 3 },
+  mobile: { flexDirection: 'row', alignItems: 'center', gap: 6, marginLeft: 'auto' },
 });

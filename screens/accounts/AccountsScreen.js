@@ -45,6 +45,7 @@ export function AccountsScreen({ navigation, route }) {
   const { listProps } = tab === 'opened' ? accountList : draftList;
   const shownFilters = tab === 'opened' ? filters : draftFilters;
   const hasFilters = Boolean(agentId) || Object.values(shownFilters).some(Boolean);
+  const hasRows = listProps.isLoading || listProps.items.length > 0;
   const { noun, emptyState } = TABS[tab];
   const openWizard = () => navigation.navigate(ROUTES.wizard, {});
 
@@ -74,14 +75,14 @@ export function AccountsScreen({ navigation, route }) {
         header={
           <>
             <ConnectionBanner />
-            <AccountFilterChips filters={shownFilters} onChange={changeFilters} />
+            {(hasRows || hasFilters) && (
+              <AccountFilterChips filters={shownFilters} onChange={changeFilters} />
+            )}
           </>
         }
       />
       {/* It would cover the action of a state card. */}
-      {(listProps.items.length > 0 || listProps.isLoading) && (
-        <FloatingButton label="Open account" isExtended onPress={openWizard} />
-      )}
+      {hasRows && <FloatingButton label="Open account" isExtended onPress={openWizard} />}
     </Screen>
   );
 }

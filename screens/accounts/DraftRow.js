@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Avatar, Button, ListCard } from '../../components';
 import { joinDetails, maskMobile } from '../../formatting';
+import { OwnerLabel } from '../common/OwnerLabel';
 import { getAccountTypeLabel, getCustomerName } from './applicationText';
 import { DraftProgress } from './DraftProgress';
 
@@ -23,11 +24,7 @@ export const DraftRow = memo(function DraftRow({
   const customerName = getCustomerName(draft);
   const subtitleLines = [
     joinDetails(getAccountTypeLabel(draft), summarizeProducts(draft.products, getProductName)),
-    joinDetails(
-      draft.branchName,
-      isOwnerShown && draft.agentName,
-      maskMobile(draft.customer.mobile),
-    ),
+    joinDetails(draft.branchName, maskMobile(draft.customer.mobile)),
   ];
 
   // Continue lies over the card, because a button inside a button is hidden from screen readers.
@@ -36,6 +33,7 @@ export const DraftRow = memo(function DraftRow({
       <ListCard
         leading={<Avatar name={draft.customer.fullName} />}
         title={customerName}
+        titleNote={isOwnerShown && <OwnerLabel record={draft} />}
         subtitle={subtitleLines.filter(Boolean).join('\n')}
         trailing={onContinue && <View style={styles.continueSpace} />}
         onPress={() => onOpen({ draftId: draft.id })}

@@ -15,6 +15,7 @@ import {
   ScreenBody,
   ScreenHeader,
   useAsyncAction,
+  useIsShortScreen,
   useValidatedForm,
 } from '../../components';
 import { getErrorMessage, isConnectionError } from '../../constants/messages';
@@ -23,8 +24,6 @@ import { useSession } from '../../context/SessionContext';
 
 const CARD_OVERLAP = 44;
 const BRAND_HEIGHT_RATIO = 0.34;
-// On a shorter screen, the logo sits beside the name so that the button stays in view.
-const TALL_SCREEN_MIN_HEIGHT = 760;
 
 function validateCredentials({ email, password }) {
   return combineResults({
@@ -90,7 +89,8 @@ export function SignInScreen() {
 
 function BrandHeader() {
   const { height } = useWindowDimensions();
-  const isTall = height >= TALL_SCREEN_MIN_HEIGHT;
+  // On a short screen, the logo sits beside the name so that the button stays in view.
+  const isTall = !useIsShortScreen();
   const layout = isTall ? { minHeight: height * BRAND_HEIGHT_RATIO } : styles.compactBrand;
 
   return (
@@ -114,6 +114,10 @@ function SignInNotice({ error, hasExpired }) {
   if (isConnectionError(error)) {
     const message = 'Signing in needs the internet.';
     return <Notice tone="warning" icon="wifi-off" title="No connection" message={message} />;
+  }
+  if (error?.code === 'invalid_credentials') {
+    const message = 'Check the e-mail and password.';
+    return <Notice tone="danger" title={getErrorMessage(error)} message={message} />;
   }
   if (error) return <Notice tone="danger" message={getErrorMessage(error)} />;
   if (!hasExpired) return null;

@@ -11,7 +11,7 @@ export function StorageErrorScreen() {
         <StateCard
           variant="error"
           title="Couldn't open your work"
-          message="This phone's storage did not answer. Try again, or restart the phone."
+          message="Swagat could not read what is saved on this phone. Try again, or restart the phone."
           action={{ onPress: restoreSession }}
         />
       </ScreenBody>

@@ -61,7 +61,7 @@ export function DashboardScreen({ navigation }) {
       <ScreenBody header={header} onRefresh={refresh}>
         {isLoading && <DashboardSkeleton />}
         {!dashboard && error && (
-          <LoadErrorCard error={error} subject="your numbers" onRetry={refresh} />
+          <LoadErrorCard error={error} subject="your numbers" onRetry={refresh} isCollapsible />
         )}
         {dashboard && (
           <>
@@ -77,6 +77,7 @@ export function DashboardScreen({ navigation }) {
             )}
             {!dashboard.hasRecords && (
               <StateCard
+                isCollapsible
                 title="Your numbers start here"
                 message="Leads and accounts show up as you work."
                 action={{

@@ -94,7 +94,7 @@ function KitIssueForm({ account, refreshAccount, navigation }) {
             name="kitNumber"
             label={camera.canOpen ? 'Or enter the kit number' : 'Enter the kit number'}
             icon="hash"
-            placeholder="As printed under the barcode"
+            placeholder="As printed on the kit"
             autoCapitalize="characters"
             onSubmitEditing={lookup.runAction}
           />

@@ -33,10 +33,12 @@ export function useSelectedKit(form, kits = []) {
 export function KitList({ form, query: { data, error, refresh } }) {
   function renderContent() {
     if (data?.items.length > 0) return <KitOptions form={form} {...data} />;
-    if (error) return <LoadErrorCard error={error} subject="your kits" onRetry={refresh} />;
+    if (error)
+      return <LoadErrorCard error={error} subject="your kits" onRetry={refresh} isCollapsible />;
     if (!data) return <ListSkeleton rowCount={3} />;
     return (
       <StateCard
+        isCollapsible
         icon="package"
         title="No kits left"
         message="Ask your branch to assign you more. This account waits in Pending until then."

@@ -7,6 +7,8 @@ import { useProductNames } from '../../queries/products';
 import { SyncBadge } from '../common/SyncBadge';
 
 const INLINE_PRODUCT_MAX_COUNT = 2;
+// The header may truncate a longer name.
+const HEADER_NAME_MAX_LENGTH = 24;
 
 export function ClientDetailsCard({ lead }) {
   const { label, tone } = LEAD_STATUS_LABELS[lead.status];
@@ -18,6 +20,9 @@ export function ClientDetailsCard({ lead }) {
         <SyncBadge record={lead} />
         <Badge label={label} tone={tone} />
       </BadgeRow>
+      {lead.fullName.length > HEADER_NAME_MAX_LENGTH && (
+        <DetailRow label="Name" value={lead.fullName} />
+      )}
       <DetailRow label="Mobile" value={formatMobile(lead.mobile)} />
       <DetailRow label="E-mail" value={lead.email} />
       <ProductInterest productIds={lead.productInterest} />

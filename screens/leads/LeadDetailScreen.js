@@ -5,13 +5,13 @@ import {
   AppText,
   Button,
   Card,
+  DetailBody,
   HeaderActions,
   IconButton,
   Notice,
   OptionSheet,
   PriorityDot,
   Screen,
-  ScreenBody,
   ScreenHeader,
 } from '../../components';
 import { LEAD_SOURCE_LABELS, PRIORITY_LABELS } from '../../constants/labels';
@@ -19,6 +19,7 @@ import { COLORS } from '../../constants/theme';
 import { joinDetails } from '../../formatting';
 import { openLinkedScreen } from '../../navigation/openLinkedScreen';
 import { ROUTES } from '../../navigation/routes';
+import { useFollowUpPrefetch } from '../../queries/followUps';
 import { useLeadQuery } from '../../queries/leads';
 import { useRefusedCommand } from '../../queries/unsentChanges';
 import { ColleagueNotice } from '../common/ColleagueNotice';
@@ -39,6 +40,7 @@ const DELETE_OPTION = { value: 'delete', label: 'Delete', icon: 'trash-2', isDes
 export function LeadDetailScreen({ navigation, route }) {
   const { leadId } = route.params;
   const query = useLeadQuery(leadId);
+  useFollowUpPrefetch('lead', leadId, query);
   const refusedCommand = useRefusedCommand(leadId);
   // `{ name, lead }`. An open sheet keeps its lead, so a deletion does not replace the screen under it.
   const [sheet, setSheet] = useState(null);
@@ -87,8 +89,12 @@ export function LeadDetailScreen({ navigation, route }) {
 
   return (
     <Screen>
-      <LeadHeader lead={lead} isOwn={isOwn} navigation={navigation} onOpenSheet={openSheet} />
-      <ScreenBody onRefresh={query.refresh}>
+      <DetailBody
+        header={
+          <LeadHeader lead={lead} isOwn={isOwn} navigation={navigation} onOpenSheet={openSheet} />
+        }
+        onRefresh={query.refresh}
+      >
         <OfflineBanner />
         <RefusalNotice command={refusedCommand} />
         <LeadNotice lead={lead} isOwn={isOwn} />
@@ -105,7 +111,7 @@ export function LeadDetailScreen({ navigation, route }) {
             isOwn && !isConverted && { title: 'Change status', onPress: () => openSheet('status') }
           }
         />
-      </ScreenBody>
+      </DetailBody>
       {isConverted && (
         <ActionBar>
           <Button title="View account" trailingIcon="arrow-right" onPress={openAccount} />

@@ -1,6 +1,7 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ChipGroup, ChipRow, RemovableChip } from '../../components';
+import { Chip, ChipGroup, ChipRow, RemovableChip } from '../../components';
 import {
   createOptions,
   LEAD_STATUS_LABELS,
@@ -10,19 +11,30 @@ import {
 import { SPACING } from '../../constants/theme';
 import { AgentFilterChip } from '../common/ScopeControls';
 
-const ALL_OPTION = { value: null, label: 'All' };
-const PRIORITY_OPTIONS = [ALL_OPTION, ...createOptions(PRIORITY_LABELS)];
-const STATUS_OPTIONS = [ALL_OPTION, ...createOptions(LEAD_STATUS_LABELS)];
+const NO_FILTERS = { priority: null, status: null, convertedIn: null };
+const PRIORITY_OPTIONS = createOptions(PRIORITY_LABELS);
+const STATUS_OPTIONS = createOptions(LEAD_STATUS_LABELS);
 
-/** @param {(changes: object) => void} props.onChange Called with the one filter that changed. */
-export function LeadFilters({
-  filters: { priority = null, status = null, convertedIn },
+/** @param {(changes: object) => void} props.onChange Called with the filters that changed. */
+export const LeadFilters = memo(function LeadFilters({
+  priority = null,
+  status = null,
+  convertedIn,
   onChange,
 }) {
+  const isUnfiltered = !priority && !status && !convertedIn;
+
   return (
     <>
       <ChipRow isScrollable>
         <AgentFilterChip />
+        <Chip
+          role="radio"
+          aria-checked={isUnfiltered}
+          label="All"
+          isSelected={isUnfiltered}
+          onPress={() => onChange(NO_FILTERS)}
+        />
         <View style={styles.nestedGroup}>
           <ChipGroup
             label="Priority"
@@ -52,7 +64,7 @@ export function LeadFilters({
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // Cancels the group's negative margin, which the enclosing row already applies.

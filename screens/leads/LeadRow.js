@@ -5,11 +5,13 @@ import { AppText, Avatar, Badge, BadgeRow, ListCard, PriorityDot } from '../../c
 import { DUE_SECTION_LABELS, LEAD_STATUS_LABELS } from '../../constants/labels';
 import { useBankCalendar } from '../../context/BankCalendarContext';
 import { formatDueTime, joinDetails, maskMobile } from '../../formatting';
+import { OwnerLabel } from '../common/OwnerLabel';
 import { SyncBadge } from '../common/SyncBadge';
 
 export const LeadRow = memo(function LeadRow({ lead, isOwnerShown, onOpen }) {
   const { label, tone } = LEAD_STATUS_LABELS[lead.status];
-  const hasBadges = Boolean(lead.nextFollowUpAt || lead.syncState || isOwnerShown);
+  const hasBadges = Boolean(lead.nextFollowUpAt || lead.syncState);
+  const statusBadge = <Badge label={label} tone={tone} />;
 
   return (
     <ListCard
@@ -22,13 +24,12 @@ export const LeadRow = memo(function LeadRow({ lead, isOwnerShown, onOpen }) {
           <PriorityDot priority={lead.priority} />
         </>
       }
-      trailing={<Badge label={label} tone={tone} />}
+      trailing={isOwnerShown ? <OwnerLabel record={lead}>{statusBadge}</OwnerLabel> : statusBadge}
       onPress={() => onOpen(lead.id)}
     >
       {hasBadges && (
         <BadgeRow>
           {lead.nextFollowUpAt && <NextFollowUpBadge dueAt={lead.nextFollowUpAt} />}
-          {isOwnerShown && <Badge icon="user" label={lead.agentName} />}
           <SyncBadge record={lead} />
         </BadgeRow>
       )}

@@ -1,5 +1,4 @@
 import { useCallback } from 'react';
-import { StyleSheet } from 'react-native';
 
 import {
   FloatingButton,
@@ -57,7 +56,14 @@ export function LeadsScreen({ navigation, route }) {
         header={
           <>
             <ConnectionBanner />
-            {canFilter && <LeadFilters filters={filters} onChange={navigation.setParams} />}
+            {canFilter && (
+              <LeadFilters
+                priority={priority}
+                status={status}
+                convertedIn={convertedIn}
+                onChange={navigation.setParams}
+              />
+            )}
           </>
         }
         hasFilters={hasFilters}
@@ -66,13 +72,7 @@ export function LeadsScreen({ navigation, route }) {
           icon: 'user-plus',
           title: 'No leads yet',
           message: 'Add anyone who may open an account. A name and a mobile will do.',
-          action: {
-            title: 'Add a lead',
-            variant: 'outline',
-            size: 'small',
-            style: styles.emptyAction,
-            onPress: openLeadForm,
-          },
+          action: { title: 'Add a lead', variant: 'outline', onPress: openLeadForm },
         }}
         hasFloatingButton
       />
@@ -100,8 +100,3 @@ function LeadsHeader({ totalCount, children }) {
     </ScreenHeader>
   );
 }
-
-const styles = StyleSheet.create({
-  // Narrow, so that it stays clear of the floating button on a small phone.
-  emptyAction: { alignSelf: 'center' },
-});

@@ -30,7 +30,7 @@ export function DiscardDraftButton({ draft, form, autosave, disabled, onDiscarde
         title="Discard draft"
         variant="text"
         icon="trash-2"
-        color={COLORS.textSecondary}
+        color={COLORS.danger}
         disabled={disabled}
         style={styles.button}
         onPress={askToDiscard}

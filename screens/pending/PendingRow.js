@@ -1,12 +1,13 @@
 import { getDueSection } from '@swagat/rules';
 import { memo } from 'react';
 
-import { Badge, BadgeRow, Button, Icon, IconTile, ListCard } from '../../components';
+import { BadgeRow, Button, Icon, IconTile, ListCard } from '../../components';
 import { ACCOUNT_STATUS_LABELS, DUE_SECTION_LABELS } from '../../constants/labels';
 import { useBankCalendar } from '../../context/BankCalendarContext';
 import { formatDueTime, formatTime, joinDetails } from '../../formatting';
 import { ROUTES } from '../../navigation/routes';
 import { getPendingDueAt, getPendingKind } from '../../queries/pendingItems';
+import { OwnerLabel } from '../common/OwnerLabel';
 import { SyncBadge } from '../common/SyncBadge';
 import { getFollowUpTitle } from '../followUps/FollowUpRow';
 
@@ -78,6 +79,7 @@ export const PendingRow = memo(function PendingRow({
       testID="pending-row"
       leading={<IconTile icon={icon} tone={tone} />}
       title={customerName}
+      titleNote={isOwnerShown && <OwnerLabel record={item} />}
       subtitle={subtitle}
       trailing={!hasAction && <Icon name="chevron-right" />}
       action={
@@ -92,9 +94,8 @@ export const PendingRow = memo(function PendingRow({
       }
       onPress={onOpen}
     >
-      {(isOwnerShown || item.syncState) && (
+      {item.syncState && (
         <BadgeRow>
-          {isOwnerShown && <Badge icon="user" label={item.agentName} />}
           <SyncBadge record={item} />
         </BadgeRow>
       )}

@@ -54,7 +54,7 @@ function describeDueCount(counts) {
 
 export function PendingScreen({ navigation }) {
   const { agent } = useSession();
-  const { scope, agentId, setScope } = useScope();
+  const { isSupervisor, scope, agentId, setScope } = useScope();
   const { todayRange } = useBankCalendar();
   const [kind, setKind] = useState(null);
   const [completedFollowUp, setCompletedFollowUp] = useState(null);
@@ -83,9 +83,10 @@ export function PendingScreen({ navigation }) {
   return (
     <Screen>
       <ScreenHeader
-        title="Pending & follow-ups"
+        // The full title does not fit beside the toggle.
+        title={isSupervisor ? 'Pending' : 'Pending & follow-ups'}
         subtitle={describeDueCount(counts)}
-        right={<ScopeToggle />}
+        right={isSupervisor && <ScopeToggle />}
       >
         <SegmentedControl
           label="Show"

@@ -10,6 +10,7 @@ import { DiscardChangeSheet } from './DiscardChangeSheet';
 import { UnsentChangeCard } from './UnsentChangeCard';
 
 const EMPTY_STATE = {
+  isCollapsible: false,
   icon: 'check',
   title: 'Everything is sent',
   message: 'Work that you save without a connection waits here until it reaches the bank.',

@@ -67,7 +67,7 @@ function AccountTypeCard({ accountType, isSelected, onSelect }) {
             {soldProducts.slice(0, MAX_PRODUCT_BADGE_COUNT).map(({ id, name }) => (
               <Badge key={id} label={name} />
             ))}
-            {hiddenCount > 0 && <Badge label={`${hiddenCount} more`} tone="info" />}
+            {hiddenCount > 0 && <AppText variant="caption">{`+${hiddenCount} more`}</AppText>}
           </BadgeRow>
         </>
       )}

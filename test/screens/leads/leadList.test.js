@@ -61,6 +61,17 @@ test('the priority and status chips combine', async () => {
   await expectRows(['Both']);
 });
 
+test('All clears both the priority and the status', async () => {
+  server.createLead({ fullName: 'Kavya' });
+  const app = await openLeads(server);
+  await pressControl(app, 'radio', 'High');
+  await pressControl(app, 'radio', 'Lost');
+
+  await pressControl(app, 'radio', 'All');
+
+  await expectRows(['Kavya']);
+});
+
 test('Clear filters restores the list after no matches', async () => {
   server.createLead({ fullName: 'Kavya' });
   const app = await openLeads(server);
