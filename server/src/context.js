@@ -7,7 +7,7 @@ export const DEFAULT_CONFIG = {
   sessionLifetimeMs: 30 * DAY_MS,
   /** The longest wait for one call to the verifier. */
   kycTimeoutMs: 10_000,
-  /** The shortest pause between the timeout of one call to the verifier and the next call. */
+  /** The minimum delay between the timeout of one call to the verifier and the next call. */
   kycRetryDelayMs: 5_000,
   /** The age at which an attempt without a result expires. */
   kycAttemptLifetimeMs: DAY_MS,
@@ -18,7 +18,7 @@ export const DEFAULT_CONFIG = {
   heartbeatIntervalMs: 20_000,
   /** In one process. A further event stream replaces the agent's oldest. */
   maxStreamsPerAgent: 20,
-  /** The pause between checks of the LISTEN connection, and between attempts to replace it. */
+  /** The interval between checks of the LISTEN connection, and between attempts to replace it. */
   listenerProbeIntervalMs: 1_000,
 };
 

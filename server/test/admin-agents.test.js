@@ -18,7 +18,7 @@ async function resetPassword({ email }, ...options) {
   return { email, password: output.split(' ').at(-1) };
 }
 
-function reassign(source, target, ...options) {
+function reassignRecords(source, target, ...options) {
   const agents = ['--from', source.email, '--to', target.email];
   return runAdminCommand(server, 'reassign-records', ...agents, ...options);
 }
@@ -75,7 +75,7 @@ test('an unknown e-mail address is refused', () => {
 test('reassign-records moves every kind of record from one agent to the other', async () => {
   const { source, target, records } = await createAgentWithRecords();
 
-  await reassign(source, target);
+  await reassignRecords(source, target);
 
   for (const [path, { id }] of Object.entries(records)) {
     assert.deepEqual(getItemIds(await server.createClient(target).get(path)), [id], path);
@@ -86,19 +86,29 @@ test('reassign-records moves every kind of record from one agent to the other', 
 test('reassign-records raises each version by 1', async () => {
   const { source, target } = await createAgentWithRecords();
 
-  await reassign(source, target);
+  await reassignRecords(source, target);
 
   for (const path of ['/leads', '/drafts', '/accounts', '/follow-ups']) {
     assert.equal((await server.createClient(target).get(path)).body.items[0].version, 2, path);
   }
 });
 
-test('the new owner receives the result of an open KYC attempt, and issues a moved kit', async () => {
+test('the new owner receives the result of an open KYC attempt', async () => {
   const { source, target, records } = await createAgentWithRecords();
   const accountId = records['/accounts'].id;
 
-  await reassign(source, target);
+  await reassignRecords(source, target);
   await retryAttempt(server.context, await findOpenAttemptId(server.pool, accountId));
+
+  const { body } = await server.createClient(target).get(`/accounts/${accountId}`);
+  assert.equal(body.status, 'kyc_verified');
+});
+
+test('the new owner can issue a moved kit to a moved account', async () => {
+  const { source, target, records } = await createAgentWithRecords();
+  const { id: accountId } = await factories.createAccount(source, { status: 'kyc_verified' });
+
+  await reassignRecords(source, target);
 
   const path = `/instakits/${records['/instakits'].id}/issue`;
   const { body } = await server.createClient(target).post(path, { accountId });
@@ -107,17 +117,17 @@ test('the new owner receives the result of an open KYC attempt, and issues a mov
 
 test('records move to another branch only with --change-branch', async () => {
   const { source } = await createAgentWithRecords();
-  const outsider = await factories.createAgent();
-  await assertRefused(server, () => reassign(source, outsider), /--change-branch/);
+  const otherBranchAgent = await factories.createAgent();
+  await assertRefused(server, () => reassignRecords(source, otherBranchAgent), /--change-branch/);
 });
 
 test("with --change-branch the records move to the new branch's supervisor", async () => {
   const { source, records } = await createAgentWithRecords();
-  const outsider = await factories.createAgent();
+  const otherBranchAgent = await factories.createAgent();
   const former = await server.signIn({ role: 'supervisor', branchId: source.branchId });
-  const current = await server.signIn({ role: 'supervisor', branchId: outsider.branchId });
+  const current = await server.signIn({ role: 'supervisor', branchId: otherBranchAgent.branchId });
 
-  await reassign(source, outsider, '--change-branch');
+  await reassignRecords(source, otherBranchAgent, '--change-branch');
 
   for (const path of ['/leads', '/drafts', '/accounts', '/follow-ups']) {
     const query = { scope: 'branch' };
@@ -132,18 +142,18 @@ test('records cannot go to a deactivated agent', async () => {
     branchId: source.branchId,
     deactivatedAt: new Date(),
   });
-  await assertRefused(server, () => reassign(source, target), /is deactivated/);
+  await assertRefused(server, () => reassignRecords(source, target), /is deactivated/);
 });
 
 test('records cannot go to their own agent', async () => {
   const { source } = await createAgentWithRecords();
-  await assertRefused(server, () => reassign(source, source), /same agent/);
+  await assertRefused(server, () => reassignRecords(source, source), /same agent/);
 });
 
 test('a dry run of reassign-records counts the records and moves none', async () => {
   const { source, target } = await createAgentWithRecords();
   await assertChangesNothing(server, async () => {
-    const output = await reassign(source, target, '--dry-run');
+    const output = await reassignRecords(source, target, '--dry-run');
     assert.match(output, /leads 1, drafts 1, kits 1, accounts 1, follow-ups 1/);
   });
 });
@@ -151,14 +161,14 @@ test('a dry run of reassign-records counts the records and moves none', async ()
 test("reassign-records tells the former owner's app to refetch", async () => {
   const { source, target } = await createAgentWithRecords();
   const stream = await openEventStream(server.url, source);
-  await reassign(source, target);
+  await reassignRecords(source, target);
   assert.ok(await stream.waitForEvent('resync'));
 });
 
 test("a moved record's audit row names both owners", async () => {
   const { source, target, records } = await createAgentWithRecords();
 
-  await reassign(source, target);
+  await reassignRecords(source, target);
 
   const rows = await server.queryRows(
     'SELECT action, details FROM audit_log WHERE record_id = $1',

@@ -3,10 +3,10 @@ import { existsSync, readFileSync, statSync } from 'node:fs';
 import { test } from 'node:test';
 import {
   assertRefused,
-  createScratchPath,
+  createTemporaryPath,
   readCsvRecords,
   runAdminCommand,
-  writeScratchFile,
+  writeTemporaryFile,
 } from './support/admin.js';
 import { setUpServer } from './support/index.js';
 
@@ -20,7 +20,7 @@ function runExport(firstDate, lastDate, outputPath, ...options) {
 
 /** Each test uses a day of its own. */
 async function exportDay(date, ...options) {
-  const outputPath = createScratchPath();
+  const outputPath = createTemporaryPath();
   await runExport(date, date, outputPath, ...options);
   return { outputPath, records: readCsvRecords(outputPath) };
 }
@@ -55,13 +55,16 @@ test("a row has the account's details, with an exact deposit and a masked ID num
   assert.deepEqual(record, { ...record, ...expected });
 });
 
-test('--full-id-numbers writes the ID number, and the audit log says so', async () => {
+test('--full-id-numbers writes the full ID number', async () => {
   await createAccountAt('2026-01-02T06:00Z');
-
   const { records } = await exportDay('2026-01-02', '--full-id-numbers');
-
-  const [{ details }] = await server.queryRows('SELECT details FROM audit_log ORDER BY id DESC');
   assert.equal(records[0].id_number, 'ABCPR1234K');
+});
+
+test('the audit row of an export records --full-id-numbers and the row count', async () => {
+  await createAccountAt('2026-01-03T06:00Z');
+  await exportDay('2026-01-03', '--full-id-numbers');
+  const [{ details }] = await server.queryRows('SELECT details FROM audit_log ORDER BY id DESC');
   assert.deepEqual([details.hasFullIdNumbers, details.rowCount], [true, 1]);
 });
 
@@ -120,7 +123,7 @@ test('--bom starts the file with a byte order mark', async () => {
 test('a failed export leaves no file', async () => {
   const { id } = await createAccountAt('2026-07-01T06:00Z');
   await server.queryRows("UPDATE accounts SET id_number_encrypted = 'lost:' WHERE id = $1", [id]);
-  const outputPath = createScratchPath();
+  const outputPath = createTemporaryPath();
 
   await assert.rejects(runExport('2026-07-01', '2026-07-01', outputPath, '--full-id-numbers'));
 
@@ -128,7 +131,7 @@ test('a failed export leaves no file', async () => {
 });
 
 test('an existing file is not overwritten', () => {
-  const outputPath = writeScratchFile('an earlier export');
+  const outputPath = writeTemporaryFile('an earlier export');
   return assertRefused(server, () => runExport('2026-01-01', '2026-01-01', outputPath), /exists/);
 });
 
@@ -138,7 +141,7 @@ for (const [firstDate, message] of [
   ['2026-12-31', /--from is after --to/],
 ]) {
   test(`the range from ${firstDate} to 2026-03-01 is refused`, () => {
-    const run = () => runExport(firstDate, '2026-03-01', createScratchPath());
+    const run = () => runExport(firstDate, '2026-03-01', createTemporaryPath());
     return assertRefused(server, run, message);
   });
 }

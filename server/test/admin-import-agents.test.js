@@ -3,11 +3,11 @@ import { existsSync, readFileSync, statSync } from 'node:fs';
 import { test } from 'node:test';
 import {
   assertRefused,
-  createScratchPath,
+  createTemporaryPath,
   importLines,
   listTablesContaining,
   readCsvRecords,
-  writeScratchFile,
+  writeTemporaryFile,
 } from './support/admin.js';
 import { assertError, setUpServer } from './support/index.js';
 
@@ -21,7 +21,7 @@ function importAgents(row, ...options) {
 }
 
 async function importNewAgent(email) {
-  const passwordsPath = createScratchPath();
+  const passwordsPath = createTemporaryPath();
   await importAgents(`${email},Kavya,blr-1,Agent`, '--passwords-file', passwordsPath);
   const [{ one_time_password: password }] = readCsvRecords(passwordsPath);
   return { email, password, passwordsPath };
@@ -51,7 +51,7 @@ test('new agents are refused without --passwords-file', () => {
 });
 
 test('an existing passwords file is neither overwritten nor deleted', async () => {
-  const filePath = writeScratchFile('earlier passwords');
+  const filePath = writeTemporaryFile('earlier passwords');
   const row = 'second@bank.example,Kavya,BLR-1,agent';
   await assertRefused(server, () => importAgents(row, '--passwords-file', filePath), /EEXIST/);
   assert.equal(readFileSync(filePath, 'utf8'), 'earlier passwords');
@@ -59,7 +59,7 @@ test('an existing passwords file is neither overwritten nor deleted', async () =
 
 test('a failed import leaves no passwords file', async () => {
   await server.queryRows("ALTER TABLE agents ADD CHECK (name <> 'Refused')");
-  const filePath = createScratchPath();
+  const filePath = createTemporaryPath();
   await assert.rejects(
     importAgents('x@bank.example,Refused,BLR-1,agent', '--passwords-file', filePath),
   );

@@ -2,12 +2,12 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { readTable } from '../src/admin/imports/read-table.js';
 import { createProgressReporter } from '../src/admin/progress.js';
-import { createScratchPath, writeScratchFile } from './support/admin.js';
+import { createTemporaryPath, writeTemporaryFile } from './support/admin.js';
 
 const COLUMN_NAMES = ['branch_code', 'name'];
 
 function readContent(content) {
-  return readTable(writeScratchFile(content), COLUMN_NAMES);
+  return readTable(writeTemporaryFile(content), COLUMN_NAMES);
 }
 
 for (const [description, content] of Object.entries({
@@ -57,7 +57,7 @@ for (const [description, content, message] of [
 }
 
 test('a missing file is refused with its path', async () => {
-  const filePath = createScratchPath();
+  const filePath = createTemporaryPath();
   await assert.rejects(readTable(filePath, COLUMN_NAMES), ({ message }) =>
     message.includes(filePath),
   );

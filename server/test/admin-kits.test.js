@@ -23,7 +23,7 @@ test('an imported kit is available to its agent, as printed', async () => {
   assert.deepEqual(await listKits(client), [['0012-ab', 'available']]);
 });
 
-test('a file of several batches is imported whole', async () => {
+test('a file of several batches is imported completely', async () => {
   const { agent, client } = await server.signIn();
   await importKits(agent, ...Array.from({ length: 5001 }, (_, index) => `BULK-${index}`));
   assert.equal((await client.get('/instakits')).body.totalCount, 5001);

@@ -79,7 +79,7 @@ for (const version of [0, 1]) {
     assertError(await client.put(`/drafts/${id}`, { version }), 409, 'draft_already_submitted');
   });
 
-  test(`a save with version ${version} does not revive a discarded draft`, async () => {
+  test(`a save with version ${version} does not recreate a discarded draft`, async () => {
     const { id } = await factories.createDraft(agent);
     await client.delete(`/drafts/${id}`);
     assertError(await client.put(`/drafts/${id}`, { version }), 409, 'record_deleted');

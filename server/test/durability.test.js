@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { dumpDataTables } from './support/admin.js';
-import { createDeployment, createStaffedDeployment } from './support/deployment.js';
+import { createDeployment, createSeededDeployment } from './support/deployment.js';
 import { waitUntil } from './support/index.js';
 import { sendJson, sendVerified } from './support/kyc-service-stub.js';
 import { createLeadBody, createPhotoBase64 } from './support/payloads.js';
@@ -15,7 +15,7 @@ const cluster = await setUpPostgresCluster();
 
 async function deployOnCluster(t) {
   const databaseUrl = await cluster.createDatabase(randomUUID());
-  const deployment = await createStaffedDeployment(t, { databaseUrl });
+  const deployment = await createSeededDeployment(t, { databaseUrl });
   return { ...deployment, server: await deployment.startServer() };
 }
 
@@ -40,7 +40,7 @@ async function writeDuringFault(client, injectFault) {
   return { acknowledgedIds, failures: await Promise.all(writers) };
 }
 
-/** Retries the failed writes as a phone does, and asserts that each write is stored once, whole. */
+/** Retries the failed writes, and asserts that each has one lead, one event and one audit row. */
 async function assertNoWriteLost(pool, client, { acknowledgedIds, failures }) {
   for (const { body } of failures) {
     await waitUntil(async () => (await sendLead(client, body)).status === 201);
@@ -116,7 +116,7 @@ test('KYC retries resume after PostgreSQL stops in the middle of one', async (t)
   await waitForKycRetry(pool, kycService, account.id);
 });
 
-test('a backup restored by the documented steps opens whole, with its encrypted fields', async (t) => {
+test('a backup restored by the documented steps has every row, and its encrypted fields decrypt', async (t) => {
   const original = await deployOnCluster(t);
   const { agent, environment } = original;
   const draft = await original.factories.createDraft(agent, { customer: { idNumber: 'Z1234567' } });

@@ -78,7 +78,7 @@ test('a key with another path is a 422', async () => {
   assertError(await client.delete(`/leads/${second.id}`, { key }), 422, 'idempotency_key_reused');
 });
 
-test('a refused write does not use up its key', async () => {
+test('a refused write does not consume its key', async () => {
   const { id } = await factories.createLead(agent);
   const key = randomUUID();
   await client.patch(`/leads/${id}`, { version: 9 }, { key });

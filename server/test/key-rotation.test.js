@@ -2,12 +2,12 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { ENCRYPTED_COLUMNS } from '../src/encryption/queries.js';
-import { createStaffedDeployment, generateKeySetting } from './support/deployment.js';
+import { createSeededDeployment, generateKeySetting } from './support/deployment.js';
 import { sendJson } from './support/kyc-service-stub.js';
 import { createLeadBody, createPhotoBase64 } from './support/payloads.js';
 
 test('after reencrypt, the server runs and reads every value without the old key', async (t) => {
-  const deployment = await createStaffedDeployment(t);
+  const deployment = await createSeededDeployment(t);
   const { agent, factories, environment } = deployment;
   const draft = await factories.createDraft(agent);
   const account = await factories.createAccount(agent);
@@ -29,7 +29,7 @@ test('after reencrypt, the server runs and reads every value without the old key
 });
 
 test('a write that a phone repeats after its key was retired is still a replay', async (t) => {
-  const { agent, startServer } = await createStaffedDeployment(t);
+  const { agent, startServer } = await createSeededDeployment(t);
   const [lead, key] = [createLeadBody(), randomUUID()];
   await (await startServer()).createClient(agent).post('/leads', lead, { key });
 
@@ -39,7 +39,7 @@ test('a write that a phone repeats after its key was retired is still a replay',
 });
 
 test('ENCRYPTED_COLUMNS lists every encrypted column of the schema', async (t) => {
-  const { pool } = await createStaffedDeployment(t);
+  const { pool } = await createSeededDeployment(t);
   const { rows } = await pool.query(
     `SELECT table_name AS table, column_name AS column FROM information_schema.columns
      WHERE table_schema = 'public' AND column_name LIKE '%encrypted'`,

@@ -128,7 +128,7 @@ test('a deleted lead reads as a 404', async () => {
   assertError(await client.get(`/leads/${id}`), 404, 'not_found');
 });
 
-test('no late write revives a deleted lead', async () => {
+test('no late write recreates a deleted lead', async () => {
   const { id } = await factories.createLead(agent);
   await client.delete(`/leads/${id}`);
   assertError(await client.post('/leads', createLeadBody({ id })), 409, 'record_deleted');

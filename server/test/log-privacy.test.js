@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { createStaffedDeployment } from './support/deployment.js';
+import { createSeededDeployment } from './support/deployment.js';
 import { createApplicationValues } from './support/index.js';
 import { sendJson } from './support/kyc-service-stub.js';
 import { createPhotoBase64 } from './support/payloads.js';
@@ -33,7 +33,7 @@ function createCustomerLead() {
 }
 
 test('the log of sign-ins holds no token, password, e-mail address or setting', async (t) => {
-  const deployment = await createStaffedDeployment(t);
+  const deployment = await createSeededDeployment(t);
   const { email, password, token } = deployment.agent;
   const { ENCRYPTION_KEYS, KYC_SERVICE_TOKEN } = deployment.environment;
   let session;
@@ -50,7 +50,7 @@ test('the log of sign-ins holds no token, password, e-mail address or setting', 
 });
 
 test('the log of the journey holds no customer data or search term', async (t) => {
-  const deployment = await createStaffedDeployment(t);
+  const deployment = await createSeededDeployment(t);
   const photoBase64 = await createPhotoBase64();
   deployment.kycService.respond = (body, response) => sendJson(response, { result: body });
 
@@ -70,7 +70,7 @@ test('the log of the journey holds no customer data or search term', async (t) =
 });
 
 test('the log of malformed requests holds nothing that they carried', async (t) => {
-  const deployment = await createStaffedDeployment(t);
+  const deployment = await createSeededDeployment(t);
 
   const log = await captureLog(deployment, async (client, server) => {
     const jsonClient = server.createClient(deployment.agent, {
@@ -85,7 +85,7 @@ test('the log of malformed requests holds nothing that they carried', async (t) 
 });
 
 test("the log of a database error holds none of the row's values", async (t) => {
-  const deployment = await createStaffedDeployment(t);
+  const deployment = await createSeededDeployment(t);
   // A failed cast quotes the value in the error's message, and a failed check in its detail.
   await deployment.pool.query(
     `ALTER TABLE leads ADD CHECK (CASE WHEN notes = 'cast' THEN full_name::int > 0 ELSE false END)`,

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import {
-  createScratchPath,
+  createTemporaryPath,
   getSamplePath,
   listTablesContaining,
   readCsvRecords,
@@ -34,7 +34,7 @@ async function openActiveAccount(client) {
 test('a bank goes from an empty database to an export and a completed deletion request', async (t) => {
   const { runScript, startServer, pool } = await createDeployment(t);
   const runAdmin = (...commandArguments) => runScript(['admin', ...commandArguments]);
-  const [passwordsPath, exportPath] = [createScratchPath(), createScratchPath()];
+  const [passwordsPath, exportPath] = [createTemporaryPath(), createTemporaryPath()];
 
   await runScript(['migrate']);
   await runAdmin('import-branches', getSamplePath('branches'));

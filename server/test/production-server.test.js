@@ -3,10 +3,10 @@ import { once } from 'node:events';
 import { mkdirSync, readdirSync } from 'node:fs';
 import { get } from 'node:https';
 import { test } from 'node:test';
-import { createScratchPath } from './support/admin.js';
+import { createTemporaryPath } from './support/admin.js';
 import {
   createDeployment,
-  createStaffedDeployment,
+  createSeededDeployment,
   generateKeySetting,
 } from './support/deployment.js';
 import { openEventStream } from './support/event-stream.js';
@@ -40,24 +40,26 @@ test('migrate refuses a database whose encoding is not UTF8', async (t) => {
 
 for (const keyId of ['first', 'another']) {
   test(`the server refuses a key "${keyId}" that did not encrypt the data`, async (t) => {
-    const { runScript, factories, agent } = await createStaffedDeployment(t);
+    const { runScript, factories, agent } = await createSeededDeployment(t);
     await factories.createDraft(agent);
     const start = runScript(['start'], { ENCRYPTION_KEYS: generateKeySetting(keyId) });
     await assertFails(start, /ENCRYPTION_KEYS lacks the key "first"/);
   });
 }
 
-test('with its own certificate the server speaks only HTTPS, with HSTS', async (t) => {
-  const server = await (await createStaffedDeployment(t)).startServer();
-
+test('with its own certificate the server sends HSTS', async (t) => {
+  const server = await (await createSeededDeployment(t)).startServer();
   const { headers } = await server.createClient().get('/health');
-
   assert.match(headers['strict-transport-security'], /max-age=31536000/);
+});
+
+test('with its own certificate the server refuses plain HTTP', async (t) => {
+  const server = await (await createSeededDeployment(t)).startServer();
   await assert.rejects(fetch(`http://127.0.0.1:${server.port}/health`));
 });
 
 test('SIGTERM to npm start reaches the server', async (t) => {
-  const { startServer } = await createStaffedDeployment(t);
+  const { startServer } = await createSeededDeployment(t);
   const server = await startServer({}, ['npm', 'start']);
 
   server.stop();
@@ -66,8 +68,8 @@ test('SIGTERM to npm start reaches the server', async (t) => {
 });
 
 test("npm keeps no log file of an operator command's arguments", async (t) => {
-  const { runScript } = await createStaffedDeployment(t);
-  const logDirectory = createScratchPath();
+  const { runScript } = await createSeededDeployment(t);
+  const logDirectory = createTemporaryPath();
   mkdirSync(logDirectory);
 
   await runScript(['admin', 'erase-customer', '9000012345'], { npm_config_logs_dir: logDirectory });
@@ -76,7 +78,7 @@ test("npm keeps no log file of an operator command's arguments", async (t) => {
 });
 
 test('SIGTERM lets a request in progress finish', async (t) => {
-  const { startServer, factories, agent, kycService } = await createStaffedDeployment(t);
+  const { startServer, factories, agent, kycService } = await createSeededDeployment(t);
   const account = await factories.createAccount(agent);
   const server = await startServer();
   kycService.respond = async (body, response) => {
@@ -93,7 +95,7 @@ test('SIGTERM lets a request in progress finish', async (t) => {
 });
 
 test('SIGTERM ends an open event stream, and the server exits with code 0', async (t) => {
-  const { startServer, agent, certificate } = await createStaffedDeployment(t);
+  const { startServer, agent, certificate } = await createSeededDeployment(t);
   const server = await startServer();
   const options = { ca: certificate.cert, headers: { Authorization: `Bearer ${agent.token}` } };
   const [stream] = await once(get(`${server.url}/events`, options), 'response');
@@ -104,7 +106,7 @@ test('SIGTERM ends an open event stream, and the server exits with code 0', asyn
 });
 
 test("an operator command in another process ends a deactivated agent's stream", async (t) => {
-  const { startServer, runScript, agent } = await createStaffedDeployment(t);
+  const { startServer, runScript, agent } = await createSeededDeployment(t);
   const server = await startServer(BEHIND_PROXY);
   const stream = await openEventStream(server.url, agent, { 'X-Forwarded-Proto': 'https' });
 
@@ -115,6 +117,6 @@ test("an operator command in another process ends a deactivated agent's stream",
 });
 
 test('a failed operator command prints its cause and exits with code 1', async (t) => {
-  const { runScript } = await createStaffedDeployment(t);
+  const { runScript } = await createSeededDeployment(t);
   await assertFails(runScript(['admin', 'void-kit', 'IK-1']), /^Nothing was changed: no kit/m);
 });

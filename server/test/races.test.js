@@ -120,7 +120,7 @@ test("of a Submit and its lead's deletion, exactly one succeeds", async () => {
   }, ROUND_COUNT);
 });
 
-test('a creation that races the deletion of its id does not revive the lead', async () => {
+test('a creation that races the deletion of its id does not recreate the lead', async () => {
   await runConcurrently(async () => {
     const { id } = await factories.createLead(agent);
     await Promise.all([
@@ -131,7 +131,7 @@ test('a creation that races the deletion of its id does not revive the lead', as
   }, ROUND_COUNT);
 });
 
-test('a creation that races the Submit of its id does not revive the draft', async () => {
+test('a creation that races the Submit of its id does not recreate the draft', async () => {
   await runConcurrently(async () => {
     const draft = await factories.createDraft(agent);
     await Promise.all([submitDraft(draft), client.put(`/drafts/${draft.id}`, { version: 0 })]);

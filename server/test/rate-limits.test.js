@@ -43,12 +43,12 @@ test('parallel guesses cannot exceed the limit', async () => {
 });
 
 test('an unknown e-mail address is limited in the same way', async () => {
-  const stranger = { email: 'nobody@example.com', password: 'wrong' };
-  await failSignIn(stranger);
-  assertError(await signIn(stranger), 429, 'rate_limited');
+  const unknownAgent = { email: 'nobody@example.com', password: 'wrong' };
+  await failSignIn(unknownAgent);
+  assertError(await signIn(unknownAgent), 429, 'rate_limited');
 });
 
-test("one agent's endless retries do not lock out a colleague at the same address", async () => {
+test("one agent's repeated failures do not lock out a colleague at the same address", async () => {
   await failSignIn(await createAgent(), '192.0.2.2', FAILURE_LIMITS.address + 1);
   assert.equal((await signIn(await createAgent(), '192.0.2.2')).status, 200);
 });
@@ -78,7 +78,7 @@ test('successful sign-ins do not count', async () => {
   assert.equal((await signIn(agent)).status, 200);
 });
 
-test('the counters outlive a restart, because they are in the database', async () => {
+test('the counters persist across a restart, because they are in the database', async () => {
   const agent = await createAgent();
   await failSignIn(agent);
   await server.restart();

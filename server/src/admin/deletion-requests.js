@@ -40,7 +40,7 @@ async function closeRequest(client, id, now) {
 }
 
 /**
- * Disables sign-in, erases the agent's name and e-mail address, and hands their records over.
+ * Disables sign-in, erases the agent's name and e-mail address, and reassigns their records.
  * @param options `targetEmail` and `canChangeBranch` are as for `moveRecords`.
  * @returns The number of moved rows by resource.
  */

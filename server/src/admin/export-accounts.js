@@ -78,7 +78,7 @@ async function writeAccounts(context, client, writeText, options) {
   );
 
   await writeText((hasByteOrderMark ? BYTE_ORDER_MARK : '') + formatCsvRows([HEADER]));
-  // The audit row is committed before any data leaves, so an interrupted export has one too.
+  // The audit row is committed before any account is written, so an interrupted export has one too.
   const details = { firstDate, lastDate, dateKind, hasFullIdNumbers, rowCount };
   await auditCommand(context, { action: 'accounts.export', resource: 'exports', details });
 

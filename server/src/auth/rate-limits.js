@@ -11,7 +11,7 @@ export const FAILURE_LIMITS = {
   emailAndAddress: 10,
   /** High, because a whole branch or a mobile carrier can share one address. */
   address: 300,
-  /** Higher than `emailAndAddress`, so that one stranger cannot lock an agent out. */
+  /** Higher than `emailAndAddress`, so that failures from one address cannot lock an agent out. */
   email: 50,
   passwordChange: 10,
 };

@@ -102,7 +102,7 @@ export async function startEventHub(context) {
 
   function openStream(caller, response) {
     if (isStopped) throw new ApiError('service_unavailable');
-    // A client that left during authentication has already had its close event.
+    // A client that disconnected during authentication has already had its close event.
     if (response.closed) return;
 
     const agentStreams = listTopicStreams(caller.id);

@@ -59,13 +59,13 @@ function getIdempotency({ headers, method, path, bodyBytes = '' }) {
 export function mountRoute(app, route, context) {
   const defaultStatus = Math.min(...Object.keys(route.responses));
 
-  async function authenticate(request, response, next) {
+  async function authenticateCaller(request, response, next) {
     const authorization = request.get('Authorization');
     response.locals.caller = await authenticateRequest(context, authorization, route.access);
     next();
   }
 
-  async function respond(request, response) {
+  async function handleRequest(request, response) {
     response.status(defaultStatus);
     const responseBody = await route.handle(context, {
       caller: response.locals.caller,
@@ -80,9 +80,9 @@ export function mountRoute(app, route, context) {
 
   // Authentication comes first, so that an anonymous caller cannot make the server parse a body.
   const handlers = [
-    route.access !== 'public' && authenticate,
+    route.access !== 'public' && authenticateCaller,
     route.body && express.json({ limit: route.bodyLimitBytes, verify: keepBodyBytes }),
-    respond,
+    handleRequest,
   ];
   app[route.method](route.path.replace(/\{(\w+)\}/g, ':$1'), handlers.filter(Boolean));
 }

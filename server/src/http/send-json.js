@@ -1,6 +1,6 @@
 import { constants, gzipSync } from 'node:zlib';
 
-/** A shorter body fits in one packet as it is. */
+/** A shorter body fits in one packet uncompressed. */
 const MIN_COMPRESSED_LENGTH = 1024;
 
 /**

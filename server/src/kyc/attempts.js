@@ -8,7 +8,7 @@ import { executeWriteAs } from '../records/write.js';
 import { closeAttempt, findOpenAttempt, lockAccount, scheduleRetry } from './queries.js';
 
 const ACTOR = { type: 'system', id: 'kyc' };
-const MAX_RETRY_PAUSE_MS = 5 * 60 * 1000;
+const MAX_BACKOFF_MS = 5 * 60 * 1000;
 const EXPIRY_REASON = 'The verification service did not answer. Please run KYC again.';
 
 const ACCOUNT_STATUS_BY_OUTCOME = {
@@ -19,7 +19,7 @@ const ACCOUNT_STATUS_BY_OUTCOME = {
 
 /** Returns the time from the start of one call to the next. It grows with the attempt's age. */
 export function getRetryDelayMs({ kycTimeoutMs, kycRetryDelayMs }, ageMs) {
-  return kycTimeoutMs + Math.max(kycRetryDelayMs, Math.min(ageMs / 2, MAX_RETRY_PAUSE_MS));
+  return kycTimeoutMs + Math.max(kycRetryDelayMs, Math.min(ageMs / 2, MAX_BACKOFF_MS));
 }
 
 /** Returns `{ status, reason }`, or undefined if the attempt was closed already. */

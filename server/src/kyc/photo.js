@@ -5,7 +5,7 @@ export const PHOTO_MAX_BYTES = 2 * 1024 * 1024;
 export const PHOTO_MAX_PIXELS = 16_000_000;
 const JPEG_QUALITY = 85;
 
-// No other decoder of libvips ever sees an upload.
+// Only the JPEG and PNG decoders of libvips may parse an upload.
 sharp.block({ operation: ['VipsForeignLoad'] });
 sharp.unblock({ operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer'] });
 // The cache would keep decoded ID photos in memory.

@@ -56,7 +56,7 @@ export function findAttemptOutcome(database, id) {
   return queryRow(database, sql`SELECT status, reason FROM kyc_attempts WHERE id = ${id}`);
 }
 
-/** A result is recorded on the server's own authority, so no caller's scope applies. */
+/** The system actor records a result, so no caller's scope applies. */
 export function lockAccount(client, id) {
   return queryRow(client, sql`SELECT * FROM accounts WHERE id = ${id} FOR UPDATE`);
 }

@@ -11,7 +11,7 @@ const TABLES_BY_RESOURCE = {
   followUps: 'follow_ups',
 };
 
-// Columns that are derived from others, or that every write sets, are not worth auditing.
+// Columns that are derived from others, or that every write sets, are not audited.
 const UNAUDITED_COLUMNS = /^(id|version|created_at|updated_at|search_name|id_number_last4)$/;
 const CHANGE_COLUMNS = sql`id, agent_id AS "agentId", branch_id AS "branchId", version`;
 

@@ -10,16 +10,16 @@ import { dumpTables } from './database-dump.js';
 
 export const OPERATOR_NAME = 'test-operator';
 
-const scratchDirectory = mkdtempSync(join(tmpdir(), 'swagat-files-'));
-process.on('exit', () => rmSync(scratchDirectory, { recursive: true }));
+const temporaryDirectory = mkdtempSync(join(tmpdir(), 'swagat-files-'));
+process.on('exit', () => rmSync(temporaryDirectory, { recursive: true }));
 
 /** Returns an unused path in a directory that is deleted when the process ends. */
-export function createScratchPath() {
-  return join(scratchDirectory, randomUUID());
+export function createTemporaryPath() {
+  return join(temporaryDirectory, randomUUID());
 }
 
-export function writeScratchFile(content) {
-  const filePath = createScratchPath();
+export function writeTemporaryFile(content) {
+  const filePath = createTemporaryPath();
   writeFileSync(filePath, content);
   return filePath;
 }
@@ -47,14 +47,22 @@ export async function runAdminCommand({ context }, ...commandArguments) {
 
 /** Runs `import-<kind>` on a file of `lines`. */
 export function importLines(server, kind, lines, ...options) {
-  return runAdminCommand(server, `import-${kind}`, writeScratchFile(lines.join('\n')), ...options);
+  return runAdminCommand(
+    server,
+    `import-${kind}`,
+    writeTemporaryFile(lines.join('\n')),
+    ...options,
+  );
 }
 
 /** Returns the names of the tables in which any of `texts` occurs, in any case. */
 export async function listTablesContaining(pool, texts) {
-  const needles = texts.flatMap((text) => [text.toLowerCase(), Buffer.from(text).toString('hex')]);
+  const searchTexts = texts.flatMap((text) => [
+    text.toLowerCase(),
+    Buffer.from(text).toString('hex'),
+  ]);
   return Object.entries(await dumpTables(pool))
-    .filter(([, dump]) => needles.some((needle) => dump.toLowerCase().includes(needle)))
+    .filter(([, dump]) => searchTexts.some((searchText) => dump.toLowerCase().includes(searchText)))
     .map(([table]) => table);
 }
 

@@ -1,5 +1,5 @@
 import selfsigned from 'selfsigned';
-import { writeScratchFile } from './admin.js';
+import { writeTemporaryFile } from './admin.js';
 
 const IP_ADDRESS_NAME_TYPE = 7;
 
@@ -10,5 +10,5 @@ export async function createCertificate() {
     [{ name: 'commonName', value: '127.0.0.1' }],
     { keyType: 'ec', algorithm: 'sha256', extensions: [{ name: 'subjectAltName', altNames }] },
   );
-  return { cert, key, certPath: writeScratchFile(cert), keyPath: writeScratchFile(key) };
+  return { cert, key, certPath: writeTemporaryFile(cert), keyPath: writeTemporaryFile(key) };
 }

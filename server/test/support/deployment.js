@@ -105,7 +105,7 @@ export async function createDeployment(t, options = {}) {
 }
 
 /** As `createDeployment`, with a migrated database that has products and one `agent`. */
-export async function createStaffedDeployment(t, options) {
+export async function createSeededDeployment(t, options) {
   const deployment = await createDeployment(t, options);
   await deployment.migrateAndAddProducts();
   return { ...deployment, agent: await deployment.factories.createAgent() };

@@ -24,7 +24,7 @@ export async function setUpServer(options) {
   });
 }
 
-/** Returns a clock that stands still until `set` or `advance` is called. */
+/** Returns a clock that is frozen until `set` or `advance` is called. */
 export function createTestClock(startTime) {
   let nowMs = new Date(startTime).getTime();
   return {

@@ -15,7 +15,7 @@ function parseProductCodeCell(text) {
   return isValid ? { value } : { error: describeIdentifierError(text, rule) };
 }
 
-/** Withdrawal takes a word of its own, so that a cell left blank cannot withdraw a product. */
+/** Withdrawal requires a keyword, so that a blank cell cannot withdraw a product. */
 function parseAccountTypesCell(text) {
   const list = text.toLowerCase();
   if (list === WITHDRAWN) return { value: [] };
