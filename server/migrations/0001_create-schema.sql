@@ -90,6 +90,8 @@ CREATE INDEX leads_agent_page_idx ON leads (agent_id, created_at, id)
   INCLUDE (branch_id, status, priority, search_name, mobile);
 CREATE INDEX leads_branch_page_idx ON leads (branch_id, created_at, id)
   INCLUDE (agent_id, status, priority, search_name, mobile);
+-- PostgreSQL stores each repeated key once, so counting a branch reads only a few pages.
+CREATE INDEX leads_branch_count_idx ON leads (branch_id, status, priority);
 CREATE INDEX leads_agent_converted_idx ON leads (agent_id, converted_at)
   WHERE converted_at IS NOT NULL;
 CREATE INDEX leads_branch_converted_idx ON leads (branch_id, converted_at) INCLUDE (agent_id)

@@ -1,5 +1,5 @@
 // The production entry: `npm start`.
-import { createPool, isDatabaseUnavailableError } from './database/pool.js';
+import { createPool, forceGenericPlans, isDatabaseUnavailableError } from './database/pool.js';
 import { createKycServiceClient } from './kyc/service-client.js';
 import { createLogger } from './logging.js';
 import { exitWithError } from './operator-error.js';
@@ -30,7 +30,7 @@ async function startServer() {
   const logger = createLogger({ level: settings.logLevel });
   handleUncaughtErrors(logger);
 
-  const pool = createPool({ databaseUrl, logger, max: poolSize });
+  const pool = createPool({ databaseUrl, logger, max: poolSize, onConnect: forceGenericPlans });
   await assertDatabaseReady(pool, config);
   const kycVerifier = createKycServiceClient(settings.kycService);
   const runtime = await startRuntime({ pool, logger, config, kycVerifier });

@@ -50,7 +50,7 @@ export function queryAccountPage(database, caller, query) {
       submittedRange && matchRange('submitted_at', submittedRange),
       activatedRange && matchRange('activated_at', activatedRange),
     ],
-    isSearch: Boolean(search),
+    isSelective: Boolean(search || status),
     order: ACCOUNT_ORDER,
     limit: query.limit,
     cursor: query.cursor,

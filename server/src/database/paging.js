@@ -41,11 +41,11 @@ function matchRowsAfterCursor({ columns, direction, keySchema }, cursor) {
 
 /** Selects up to `limit` + 1 rows; the extra one shows that a next page exists. */
 export function selectRowsAfterCursor(options) {
-  const { select, table, conditions, isSearch, order, limit, cursor } = options;
+  const { select, table, conditions, isSelective, order, limit, cursor } = options;
   const where = joinConditions([...conditions, cursor && matchRowsAfterCursor(order, cursor)]);
   const orderBy = sql`ORDER BY ${buildOrderBy(order)}`;
   const pageClauses = sql`WHERE ${where} ${orderBy} LIMIT ${limit + 1}`;
-  if (!isSearch) return sql`${select} ${pageClauses}`;
+  if (!isSelective) return sql`${select} ${pageClauses}`;
 
   // Selecting only ids allows an index-only scan, which reads no table row that does not match.
   const pageIds = sql`ARRAY(SELECT id FROM ${raw(table)} ${pageClauses})`;
@@ -62,8 +62,8 @@ export function createPage(rows, limit, getKey) {
  * Returns one keyset page, `{ items, nextCursor }`, with `totalCount` when there is no `cursor`.
  * @param options.select A `SELECT ... FROM table [JOIN ...]` template.
  * @param options.conditions Templates that refer only to `table`. Falsy ones are skipped.
- * @param options.isSearch True when `conditions` may reject most rows in scope, and the page's index
- *   includes their columns.
+ * @param options.isSelective True when `conditions` may reject most rows in scope, and the page's
+ *   index includes their columns.
  * @param options.order `{ columns, direction, keySchema, getKey }`, as from `createTimeOrder`.
  */
 export async function queryPage(database, options) {

@@ -66,7 +66,7 @@ export function queryLeadPage(database, caller, query) {
       status && sql`leads.status = ${status}`,
       convertedRange && matchRange('leads.converted_at', convertedRange),
     ],
-    isSearch: Boolean(search),
+    isSelective: Boolean(search || status),
     order: LEAD_ORDER,
     limit,
     cursor,
