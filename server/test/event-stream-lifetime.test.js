@@ -4,12 +4,14 @@ import { createServer, get } from 'node:http';
 import { test } from 'node:test';
 import { setImmediate as waitForNextTurn } from 'node:timers/promises';
 import { MAX_BUFFERED_BYTES, startStream } from '../src/events/stream.js';
+import { createLogger } from '../src/logging.js';
 import { openEventStream } from './support/event-stream.js';
 import { assertError, createTestClock, setUpServer, waitUntil } from './support/index.js';
 
 const config = { heartbeatIntervalMs: 50, maxStreamsPerAgent: 2 };
 const clock = createTestClock('2027-03-10T06:30:00.000Z');
-const server = await setUpServer({ clock, config });
+// The expected 503 would be logged as an error.
+const server = await setUpServer({ clock, config, logger: createLogger({ level: 'fatal' }) });
 
 async function waitForHeartbeats(stream) {
   const expectedCount = stream.heartbeatCount + 3;
@@ -82,11 +84,16 @@ test('a client that stops reading is disconnected at the buffer limit', async (t
   }
 });
 
-test('stopping the hub ends its streams and refuses new ones', async (t) => {
+test('stopping the hub ends its streams', async (t) => {
   t.after(server.restart);
-  const { agent, client } = await server.signIn();
-  const stream = await openEventStream(server.url, agent);
+  const stream = await openEventStream(server.url, await server.factories.createAgent());
   await server.context.eventHub.stop();
-  await stream.waitForClose();
+  assert.ok(await stream.waitForClose());
+});
+
+test('a stopped hub refuses new streams', async (t) => {
+  t.after(server.restart);
+  const { client } = await server.signIn();
+  await server.context.eventHub.stop();
   assertError(await client.get('/events'), 503, 'service_unavailable');
 });
