@@ -15,10 +15,12 @@ const DOCUMENT_TITLE = { enabled: false };
 
 export function RootNavigator() {
   const { status, agent } = useSession();
+  const hasTabs = status === 'signedIn' && !agent.mustChangePassword;
 
+  // The tabs mount later, once their stored data is read, and then hide it through `onReady`.
   useEffect(() => {
-    if (status !== 'loading') SplashScreen.hide();
-  }, [status]);
+    if (status !== 'loading' && !hasTabs) SplashScreen.hide();
+  }, [hasTabs, status]);
 
   if (status === 'loading') return null;
   if (status === 'unavailable') return <StorageErrorScreen />;
@@ -27,7 +29,7 @@ export function RootNavigator() {
 
   return (
     <AgentProviders>
-      <NavigationContainer theme={THEME} documentTitle={DOCUMENT_TITLE}>
+      <NavigationContainer theme={THEME} documentTitle={DOCUMENT_TITLE} onReady={SplashScreen.hide}>
         <RootStack />
       </NavigationContainer>
     </AgentProviders>
