@@ -2,7 +2,6 @@ import { readdir } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { runMigrations as runWorkerMigrations } from 'graphile-worker';
-import { runner as runSqlMigrations } from 'node-pg-migrate';
 import { createWorkerLogger } from '../logging.js';
 
 export const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
@@ -12,6 +11,8 @@ export const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', im
  * @returns {Promise<string[]>} The names of the applied migrations.
  */
 export async function migrateDatabase({ pool, logger }) {
+  // Imported here, because a server only lists migrations, and need not hold this in memory.
+  const { runner: runSqlMigrations } = await import('node-pg-migrate');
   const client = await pool.connect();
   try {
     const migrations = await runSqlMigrations({

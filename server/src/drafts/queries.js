@@ -66,13 +66,14 @@ export async function findDraftDetail(database, keyring, caller, id) {
   return draft;
 }
 
-export async function findDraftLeadId(database, caller, id) {
+/** Locks the lead of the caller's draft, and returns its row, or undefined if there is none. */
+export function lockDraftLead(client, caller, draftId) {
   const isOwn = matchScope('drafts', caller, { scope: 'me' });
-  const row = await queryRow(
-    database,
-    sql`SELECT lead_id FROM drafts WHERE id = ${id} AND ${isOwn}`,
+  return queryRow(
+    client,
+    sql`SELECT * FROM leads
+        WHERE id = (SELECT lead_id FROM drafts WHERE id = ${draftId} AND ${isOwn}) FOR UPDATE`,
   );
-  return row?.lead_id;
 }
 
 /** Returns `{ type, id }` of the lead's draft or account, or undefined. */

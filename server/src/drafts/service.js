@@ -1,4 +1,4 @@
-import { getBankDate, validateApplication } from '@swagat/rules';
+import { getBankDate, validateSubmission } from '@swagat/rules';
 import { convertToAccountColumns } from '../accounts/columns.js';
 import { createAccountReader } from '../accounts/service.js';
 import { ApiError, requireValidValues } from '../errors.js';
@@ -19,8 +19,8 @@ import {
   deleteDraftWithFollowUps,
   deleteSubmittedDraft,
   findDraftDetail,
-  findDraftLeadId,
   findLeadLink,
+  lockDraftLead,
   queryDraftPage,
 } from './queries.js';
 
@@ -98,9 +98,13 @@ export function discardDraft(context, request) {
 }
 
 /** Replaces the locked `draft` with an account, and returns the changes. */
-async function convertDraftToAccount(client, { keyring, config }, { draft, leadId, now }) {
+async function convertDraftToAccount(
+  client,
+  { keyring, config },
+  { draft, leadId, reviewedProducts, now },
+) {
   const values = requireValidValues(
-    validateApplication(convertToDraftValues(keyring, draft), {
+    validateSubmission(convertToDraftValues(keyring, draft), reviewedProducts, {
       today: getBankDate(now, config.timeZone),
       products: await listProducts(client),
     }),
@@ -125,13 +129,18 @@ export function submitDraft(context, request) {
     action: 'draft.submit',
     async apply(client, now) {
       const isDetached = body.leadAction === 'detach';
-      const leadId = isDetached ? null : await findDraftLeadId(client, caller, params.id);
-      const lead = leadId && (await lockOwnRecord(client, caller, 'leads', leadId));
+      const lead = isDetached ? undefined : await lockDraftLead(client, caller, params.id);
+      const leadId = lead?.id ?? null;
       const draft = await lockOwnDraft(client, caller, params.id);
       assertVersion(draft, body.version);
       if (lead?.status === 'lost' && body.leadAction !== 'reopen') throw new ApiError('lead_lost');
 
-      const changes = await convertDraftToAccount(client, context, { draft, leadId, now });
+      const changes = await convertDraftToAccount(client, context, {
+        draft,
+        leadId,
+        reviewedProducts: body.reviewedProducts,
+        now,
+      });
       return lead ? [...changes, await convertLead(client, caller, lead, now)] : changes;
     },
     async read(database, changes) {
