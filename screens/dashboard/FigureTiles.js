@@ -52,7 +52,6 @@ export function FigureTiles({ dashboard, onOpen }) {
             variant={hasLongFigure ? 'heading' : 'figure'}
             numberOfLines={1}
             adjustsFontSizeToFit
-            style={styles.text}
           >
             {formatCount(dashboard[figure])}
           </AppText>
@@ -60,7 +59,7 @@ export function FigureTiles({ dashboard, onOpen }) {
             variant="captionStrong"
             color={COLORS.textSecondary}
             maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
-            style={styles.text}
+            style={styles.label}
           >
             {label.replace(' ', '\n')}
           </AppText>
@@ -73,6 +72,6 @@ export function FigureTiles({ dashboard, onOpen }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 10 },
   tile: { flex: 1, gap: SPACING.xs, padding: SPACING.md },
-  // At large text sizes, "converted" and a five-digit figure need the tile's padding too.
-  text: { marginRight: -SPACING.md },
+  // At large text sizes, "converted" needs the tile's padding too.
+  label: { marginRight: -SPACING.md },
 });
