@@ -1,4 +1,5 @@
 import { STEPS, validateApplication } from '@swagat/rules';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import {
@@ -27,11 +28,12 @@ import { useWizardExit } from './useWizardExit';
 import { useWizardForm } from './useWizardForm';
 import { WizardHeader } from './WizardHeader';
 
+// A step follows the form by its own subscriptions, so it need not render with the wizard.
 const INPUT_STEP_COMPONENTS = {
-  [STEPS.accountType]: AccountTypeStep,
-  [STEPS.leadDetails]: LeadDetailsStep,
-  [STEPS.products]: ProductsStep,
-  [STEPS.qualification]: QualificationStep,
+  [STEPS.accountType]: memo(AccountTypeStep),
+  [STEPS.leadDetails]: memo(LeadDetailsStep),
+  [STEPS.products]: memo(ProductsStep),
+  [STEPS.qualification]: memo(QualificationStep),
 };
 
 export function Wizard({ draft }) {
