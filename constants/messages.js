@@ -128,6 +128,7 @@ const FIELD_ERROR_MESSAGES = {
   amount_negative: 'Enter 0 or more.',
   amount_too_precise: 'Use at most 2 digits after the decimal point.',
   amount_too_large: 'This amount is too large. Check the number of digits.',
+  products_changed: 'The bank has changed its products. Check them with the customer.',
   preferred_product_not_chosen: 'The preferred product must be one of the chosen ones.',
   password_too_short: `Use at least ${PASSWORD_MIN_LENGTH} characters.`,
   password_unchanged: 'Choose a password that differs from your current one.',

@@ -1250,6 +1250,14 @@ components:
             - reopen
             - detach
           description: 'For a lost lead: convert it anyway, or submit without it.'
+        reviewedProducts:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 64
+          maxItems: 50
+          description: The products shown on Review. If the account would get others, `products` has the field error `products_changed`.
       required:
         - version
     AccountPage:

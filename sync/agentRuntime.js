@@ -48,8 +48,10 @@ export async function openAgentRuntime({ services, apiUrl, session, onUnauthoriz
     connection,
     sendContext: { api, photoStore },
     reportError,
-    onAnswer({ type }) {
+    onAnswer({ type, error }) {
       notifyOwnChange();
+      // A refusal suggests that the stored records or products are out of date.
+      if (error) snapshotStore.refresh();
       if (type === 'runKyc') prunePhotos();
     },
   });

@@ -65,7 +65,7 @@ export function createCommandSender({ queue, connection, sendContext, onAnswer, 
       if (!isRunning) return;
       await queue.settle(command, answer);
       retries.delete(id);
-      onAnswer(command);
+      onAnswer({ ...command, ...answer });
     } catch (error) {
       if (!(error instanceof ApiError)) reportError(error);
       if (isRunning) scheduleRetry(id, error);

@@ -69,8 +69,9 @@ async function rebaseCommands(queue, refusedCommand, target, values) {
       recordId: target.id,
       parentId: target.leadId ?? target.targetId ?? null,
       baseVersion: target.version,
+      // The agent's choice of values supersedes what Review showed.
       payload: sharesValues(command, refusedCommand)
-        ? { ...command.payload, values }
+        ? { ...command.payload, values, reviewedProducts: undefined }
         : command.payload,
     };
   });

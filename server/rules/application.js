@@ -179,6 +179,19 @@ export function validateApplication(draft, context) {
   };
 }
 
+/**
+ * As `validateApplication`, but refuses a draft whose products are not those that the customer
+ * reviewed. That happens when the catalogue changes after a phone has stored it.
+ * @param {string[]} [reviewedProductIds]
+ */
+export function validateSubmission(draft, reviewedProductIds, context) {
+  const { values, errors } = validateApplication(draft, context);
+  const serializeIds = (productIds = []) => [...productIds].sort().join();
+  const isAsReviewed =
+    !reviewedProductIds || serializeIds(reviewedProductIds) === serializeIds(values.products);
+  return { values, errors: isAsReviewed ? errors : { ...errors, products: 'products_changed' } };
+}
+
 /** Returns the first step that has an error, or null. */
 export function findFirstInvalidStep(draft, context) {
   return INPUT_STEPS.find((step) => hasErrors(validateStep(step, draft, context).errors)) ?? null;

@@ -185,3 +185,11 @@ test("the account keeps the draft's follow-ups", async () => {
   ]);
   assert.deepEqual(rows, [{ id }]);
 });
+
+test('Submit is refused when a reviewed product is no longer sold with the account type', async () => {
+  const reviewedProducts = ['debit_card', 'business_loan'];
+  const draft = await factories.createDraft(agent, { products: reviewedProducts });
+  assertFieldErrors(await submitDraft(draft, { reviewedProducts }), {
+    products: 'products_changed',
+  });
+});

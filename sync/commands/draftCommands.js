@@ -59,11 +59,17 @@ export const submitDraft = {
     createInput(
       'submitDraft',
       draft,
-      { values: pickDraftValues(values), accountValues, leadAction },
+      {
+        values: pickDraftValues(values),
+        accountValues,
+        leadAction,
+        reviewedProducts: accountValues.products,
+      },
       accountValues.customer.fullName,
     ),
   async send({ recordId, baseVersion, payload, idempotencyKey }, { api }) {
-    const body = { version: baseVersion, leadAction: payload.leadAction };
+    const { leadAction, reviewedProducts } = payload;
+    const body = { version: baseVersion, leadAction, reviewedProducts };
     const { lead, ...account } = await api.submitDraft(recordId, body, idempotencyKey);
     return { accounts: [account], leads: lead ? [lead] : [] };
   },

@@ -75,6 +75,10 @@ export const submissionSchema = z
       .enum(['reopen', 'detach'])
       .optional()
       .meta({ description: 'For a lost lead: convert it anyway, or submit without it.' }),
+    reviewedProducts: productIdsSchema.optional().meta({
+      description:
+        'The products shown on Review. If the account would get others, `products` has the field error `products_changed`.',
+    }),
   })
   .meta({ id: 'DraftSubmission' });
 

@@ -1,4 +1,4 @@
-import { getBankDate, pickDraftValues, STEPS, validateApplication } from '@swagat/rules';
+import { getBankDate, pickDraftValues, STEPS, validateSubmission } from '@swagat/rules';
 import { ApiError, requireValid, requireVersion } from '../errors';
 import { insertAccount, insertDraft, removeDraft } from '../records';
 import { createPage, findOwned, findReadable, requireUnusedId, sortDescending } from '../scope';
@@ -66,7 +66,9 @@ export const draftRoutes = {
     const draft = findOwned(context, 'drafts');
     requireVersion(draft, body.version);
     const today = getBankDate(Date.now(), store.timeZone);
-    const values = requireValid(validateApplication(draft, { today, products: store.products }));
+    const values = requireValid(
+      validateSubmission(draft, body.reviewedProducts, { today, products: store.products }),
+    );
     const lead = body.leadAction === 'detach' ? undefined : store.find('leads', draft.leadId);
     if (lead?.status === 'lost' && !body.leadAction) throw new ApiError('lead_lost');
 

@@ -185,3 +185,14 @@ test('a draft that was deleted with its lead can be submitted without it', async
   await findAccountDetail();
   await waitForServerAccount(server, { leadId: null, customer: { fullName: lead.fullName } });
 });
+
+test('a product withdrawn since the last update is named instead of being dropped', async () => {
+  const { server } = await renderDraft({ products: ['debit_card', 'credit_card'] });
+  server.store.find('products', 'credit_card').accountTypes = [];
+
+  await pressSubmit();
+
+  await findStep('Product Interest');
+  expect(await screen.findByText(/^Credit card .* left out/)).toBeOnTheScreen();
+  expect(server.store.accounts).toEqual([]);
+});
