@@ -37,7 +37,7 @@ export function Screen({ style, children }) {
  * @param {import('react').ReactNode} [props.header] A tall `ScreenHeader` that scrolls away.
  * @param {() => Promise<unknown>} [props.onRefresh] Enables pull to refresh.
  */
-export function ScreenBody({ header, onRefresh, contentStyle, children }) {
+export function ScreenBody({ header, onRefresh, children }) {
   const insets = useSafeAreaInsets();
   const actionBarHeight = useContext(ActionBarHeightContext);
   const refreshControl = useRefreshControl(
@@ -61,7 +61,7 @@ export function ScreenBody({ header, onRefresh, contentStyle, children }) {
         }
       >
         {header}
-        <View style={[styles.content, { paddingBottom }, contentStyle]}>{children}</View>
+        <View style={[styles.content, { paddingBottom }]}>{children}</View>
       </ScrollArea>
       {isScrolled && <View style={[styles.statusBarBackground, { height: insets.top }]} />}
     </View>

@@ -27,7 +27,6 @@ export function ScreenHeader({
   subtitle,
   onBack,
   onClose,
-  closeLabel = 'Close',
   right,
   overlap = 0,
   style,
@@ -56,7 +55,7 @@ export function ScreenHeader({
           {onBack && (
             <IconButton variant="header" icon="arrow-left" label="Go back" onPress={onBack} />
           )}
-          {onClose && <IconButton variant="header" icon="x" label={closeLabel} onPress={onClose} />}
+          {onClose && <IconButton variant="header" icon="x" label="Close" onPress={onClose} />}
           <View style={styles.titles}>
             <HeaderCaption>{overline}</HeaderCaption>
             <AppText

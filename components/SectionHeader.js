@@ -10,10 +10,10 @@ import { Button } from './Button';
  * @param {string} [props.caption] Shown at the end of the row, such as "2 chosen".
  * @param {object} [props.action] `Button` props for a link at the end of the row.
  */
-export function SectionHeader({ title, hint, caption, action, color, style }) {
+export function SectionHeader({ title, hint, caption, action, style }) {
   return (
     <View style={[styles.row, style]}>
-      <AppText role="heading" variant="section" color={color} style={styles.title}>
+      <AppText role="heading" variant="section" style={styles.title}>
         {title}
         {hint ? (
           <AppText variant="captionStrong" color={COLORS.textSecondary}>{` ${hint}`}</AppText>

@@ -77,11 +77,6 @@ export const INSTAKIT_STATUS_LABELS = {
   void: { label: 'Void', tone: 'neutral', icon: 'slash' },
 };
 
-export const FOLLOW_UP_TARGET_LABELS = {
-  lead: { label: 'Lead', tone: 'violet', icon: 'user' },
-  account: { label: 'Account', tone: 'info', icon: 'credit-card' },
-};
-
 export const DUE_SECTION_LABELS = {
   overdue: { label: 'Overdue', tone: 'danger', icon: 'alert-circle' },
   today: { label: 'Today', tone: 'info', icon: 'clock' },

@@ -6,7 +6,7 @@ export function canRead(agent, { agentId, branchId }) {
   return agentId === agent.id || (agent.role === 'supervisor' && branchId === agent.branchId);
 }
 
-export function requireReadable({ agent }, record) {
+function requireReadable({ agent }, record) {
   if (!record || !canRead(agent, record)) throw new ApiError('not_found');
   return record;
 }

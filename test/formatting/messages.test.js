@@ -14,7 +14,6 @@ test.each([
   ['ID_TYPE_LABELS', rules.ID_TYPES],
   ['INCOME_BAND_LABELS', rules.INCOME_BANDS],
   ['INSTAKIT_STATUS_LABELS', rules.INSTAKIT_STATUSES],
-  ['FOLLOW_UP_TARGET_LABELS', rules.FOLLOW_UP_TARGET_TYPES],
   ['PERIOD_LABELS', rules.PERIODS],
   ['SCOPE_LABELS', rules.SCOPES],
 ])('%s covers its enum', (exportName, values) => {

@@ -39,7 +39,6 @@ export function createStorageServices(storage, runOperation) {
       setItem: (key, text) => write(() => map.set(key, text)),
       removeItem: (key) => write(() => map.delete(key)),
       getAllKeys: () => read(() => [...map.keys()]),
-      multiGet: (keys) => read(() => keys.map((key) => [key, map.get(key) ?? null])),
     };
   }
 

@@ -1,7 +1,5 @@
-import { memo } from 'react';
-
 import { CustomerFields } from '../CustomerFields';
 
-export const LeadDetailsStep = memo(function LeadDetailsStep({ form, draft }) {
+export function LeadDetailsStep({ form, draft }) {
   return <CustomerFields form={form} excludedIds={[draft.id, draft.leadId]} />;
-});
+}

@@ -1,10 +1,8 @@
-import { memo } from 'react';
-
 import { Card, FormTextField } from '../../../components';
 import { NomineeCard } from './NomineeCard';
 import { ProductsCard } from './ProductsCard';
 
-export const ProductsStep = memo(function ProductsStep({ form }) {
+export function ProductsStep({ form }) {
   return (
     <>
       <ProductsCard form={form} />
@@ -22,4 +20,4 @@ export const ProductsStep = memo(function ProductsStep({ form }) {
       </Card>
     </>
   );
-});
+}

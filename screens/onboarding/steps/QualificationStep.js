@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
@@ -61,7 +60,7 @@ function BusinessCard({ form }) {
   );
 }
 
-export const QualificationStep = memo(function QualificationStep({ form }) {
+export function QualificationStep({ form }) {
   return (
     <>
       <Card>
@@ -97,4 +96,4 @@ export const QualificationStep = memo(function QualificationStep({ form }) {
       {form.getValues('accountType') === 'current' && <BusinessCard form={form} />}
     </>
   );
-});
+}
