@@ -14,6 +14,7 @@ export function ScopeProvider({ children }) {
       ...(isSupervisor ? selection : OWN_SCOPE),
       isSupervisor,
       setScope: (scope) => setSelection({ scope, agentId: null }),
+      clearAgentFilter: () => setSelection(({ scope }) => ({ scope, agentId: null })),
       setAgentId: (agentId) => setSelection({ scope: 'branch', agentId }),
     }),
     [isSupervisor, selection],

@@ -25,7 +25,7 @@ function createView(params) {
  * clears every other filter, so that the list holds exactly what a dashboard tile counted.
  */
 export function useAccountFilters(params) {
-  const { scope, setScope } = useScope();
+  const { clearAgentFilter } = useScope();
   const [view, setView] = useState(() => createView(params));
   const [appliedParams, setAppliedParams] = useState(params);
 
@@ -34,7 +34,6 @@ export function useAccountFilters(params) {
     if (hasPeriod(params)) setView(createView(params));
   }
 
-  const clearAgentFilter = () => setScope(scope);
   const handlePeriodArrival = useEffectEvent(clearAgentFilter);
   useEffect(() => {
     if (hasPeriod(params)) handlePeriodArrival();

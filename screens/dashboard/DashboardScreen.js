@@ -30,13 +30,13 @@ const TILE_OVERLAP = 44;
 export function DashboardScreen({ navigation }) {
   const { agent } = useSession();
   const { todayRange, timeZone } = useBankCalendar();
-  const { scope, setScope } = useScope();
+  const { clearAgentFilter } = useScope();
   const [period, setPeriod] = useState('month');
   const { data: dashboard, updatedAt, isLoading, error, refresh } = useDashboardQuery(period);
 
   function openCountedRecords(routeName, periodFilter) {
     // The figures cover the whole scope, so an agent filter left on a list has to go.
-    setScope(scope);
+    clearAgentFilter();
     navigation.navigate(routeName, { [periodFilter]: period });
   }
 

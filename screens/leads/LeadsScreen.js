@@ -22,7 +22,7 @@ import { LeadRow } from './LeadRow';
 export function LeadsScreen({ navigation, route }) {
   const { search, priority, status, convertedIn } = route.params ?? {};
   const filters = { search, priority, status, convertedIn };
-  const { scope, agentId, setScope } = useScope();
+  const { scope, agentId, clearAgentFilter } = useScope();
   const { listProps, totalCount } = useLeadListQuery(filters);
 
   const hasFilters = Boolean(agentId) || Object.values(filters).some(Boolean);
@@ -31,7 +31,7 @@ export function LeadsScreen({ navigation, route }) {
 
   function clearFilters() {
     navigation.replaceParams({});
-    setScope(scope);
+    clearAgentFilter();
   }
 
   const openLead = useCallback(

@@ -54,7 +54,7 @@ function describeDueCount(counts) {
 
 export function PendingScreen({ navigation }) {
   const { agent } = useSession();
-  const { isSupervisor, scope, agentId, setScope } = useScope();
+  const { isSupervisor, scope, agentId, clearAgentFilter } = useScope();
   const { todayRange } = useBankCalendar();
   const [kind, setKind] = useState(null);
   const [completedFollowUp, setCompletedFollowUp] = useState(null);
@@ -116,7 +116,7 @@ export function PendingScreen({ navigation }) {
           </>
         }
         hasFilters={Boolean(agentId)}
-        onClearFilters={() => setScope(scope)}
+        onClearFilters={clearAgentFilter}
         emptyState={{
           ...EMPTY_STATES[kind ?? 'all'],
           icon: 'check',
