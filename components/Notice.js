@@ -60,6 +60,11 @@ export function Notice({ tone = 'info', icon, title, message, action, style, chi
   );
 }
 
+/** Returns the `action` of a notice about a failed load or save. */
+export function createRetryAction(onPress) {
+  return { title: 'Retry', trailingIcon: 'refresh-cw', onPress };
+}
+
 const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',

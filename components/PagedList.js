@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, SPACING } from '../constants/theme';
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
-import { Notice } from './Notice';
+import { createRetryAction, Notice } from './Notice';
 import { ListSkeleton } from './Skeleton';
 import { LoadErrorCard, StateCard } from './StateCard';
 import { useRefreshControl } from './useRefreshControl';
@@ -122,8 +122,7 @@ function RowSeparator() {
 }
 
 function RetryNotice({ message, onRetry }) {
-  const action = { title: 'Retry', trailingIcon: 'refresh-cw', onPress: onRetry };
-  return <Notice tone="warning" message={message} action={action} />;
+  return <Notice tone="warning" message={message} action={createRetryAction(onRetry)} />;
 }
 
 const styles = StyleSheet.create({

@@ -21,7 +21,7 @@ export { ListCard } from './ListCard';
 export { Logo } from './Logo';
 export { MenuRow } from './MenuRow';
 export { MotionView } from './MotionView';
-export { Notice } from './Notice';
+export { createRetryAction, Notice } from './Notice';
 export { OptionSheet } from './OptionSheet';
 export { PagedList } from './PagedList';
 export { Dot, PriorityDot } from './PriorityDot';

@@ -123,3 +123,8 @@ export const STEP_TITLES = {
 export function createOptions(labels, values = Object.keys(labels)) {
   return values.map((value) => ({ value, ...labels[value] }));
 }
+
+/** Returns "today", "this week" or "this month", for the end of a sentence. */
+export function getPeriodText(period) {
+  return PERIOD_LABELS[period].label.toLowerCase();
+}

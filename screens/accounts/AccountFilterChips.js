@@ -5,7 +5,7 @@ import {
   ACCOUNT_STATUS_LABELS,
   ACCOUNT_TYPE_LABELS,
   createOptions,
-  PERIOD_LABELS,
+  getPeriodText,
   PRODUCT_CATEGORY_LABELS,
 } from '../../constants/labels';
 import { useProductsQuery } from '../../queries/products';
@@ -31,7 +31,7 @@ export function AccountFilterChips({ filters, onChange }) {
         .map(([name, verb]) => (
           <RemovableChip
             key={name}
-            label={`${verb} ${PERIOD_LABELS[filters[name]].label.toLowerCase()}`}
+            label={`${verb} ${getPeriodText(filters[name])}`}
             onRemove={() => onChange({ [name]: null })}
           />
         ))}

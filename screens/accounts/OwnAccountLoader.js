@@ -1,9 +1,7 @@
 import { Fragment } from 'react';
 
 import { useAccountQuery } from '../../queries/accounts';
-import { RecordPlaceholder } from '../common/RecordPlaceholder';
-
-const FORBIDDEN_ERROR = { code: 'forbidden' };
+import { FORBIDDEN_ERROR, RecordPlaceholder } from '../common/RecordPlaceholder';
 
 /**
  * For a screen that changes an account: shows its placeholder until the agent's own account is

@@ -10,6 +10,9 @@ import {
 } from '../../components';
 import { getErrorMessage } from '../../constants/messages';
 
+/** The `query.error` of a record that the agent can view but not change. */
+export const FORBIDDEN_ERROR = { code: 'forbidden' };
+
 /**
  * A whole screen for a record that is loading, gone or out of reach.
  * @param props.query A query with `error` and `refresh`.

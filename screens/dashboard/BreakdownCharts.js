@@ -1,11 +1,10 @@
 import { memo } from 'react';
 
 import { AppText, Card } from '../../components';
-import { ACCOUNT_TYPE_LABELS } from '../../constants/labels';
+import { ACCOUNT_TYPE_LABELS, getPeriodText } from '../../constants/labels';
 import { CHART_COLORS } from '../../constants/theme';
 import { formatPlural } from '../../formatting';
 import { BarChart } from './BarChart';
-import { getPeriodText } from './periodText';
 
 const [SAVINGS_COLOR, CURRENT_COLOR, PRODUCT_COLOR] = CHART_COLORS;
 const ACCOUNT_TYPE_COLORS = { savings: SAVINGS_COLOR, current: CURRENT_COLOR };

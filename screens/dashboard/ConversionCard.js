@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { AppText, Card } from '../../components';
+import { getPeriodText } from '../../constants/labels';
 import { COLORS, SPACING } from '../../constants/theme';
 import { formatCount, formatPercent, formatPlural } from '../../formatting';
-import { getPeriodText } from './periodText';
 
 const RING_SIZE = 72;
 const STROKE_WIDTH = 8;

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import {
+  createRetryAction,
   LoadErrorCard,
   Notice,
   Screen,
@@ -70,7 +71,7 @@ export function DashboardScreen({ navigation }) {
               <Notice
                 tone="warning"
                 message={`Couldn't refresh. Updated: ${formatDateTime(updatedAt, timeZone)}.`}
-                action={{ title: 'Retry', trailingIcon: 'refresh-cw', onPress: refresh }}
+                action={createRetryAction(refresh)}
               />
             ) : (
               <ConnectionBanner updatedAt={updatedAt} />

@@ -1,6 +1,15 @@
 import { useState } from 'react';
 
-import { AppText, Button, Card, Divider, Notice, Skeleton, SkeletonBlock } from '../../components';
+import {
+  AppText,
+  Button,
+  Card,
+  createRetryAction,
+  Divider,
+  Notice,
+  Skeleton,
+  SkeletonBlock,
+} from '../../components';
 import { isConnectionError } from '../../constants/messages';
 import { COLORS } from '../../constants/theme';
 import { useFollowUpListQuery } from '../../queries/followUps';
@@ -56,8 +65,7 @@ function ListStatus({ items, isLoading, error, onRefresh, hasNextPage, onLoadMor
     const message = isConnectionError(error)
       ? 'Follow-ups will load when you are back online.'
       : "Couldn't load the follow-ups.";
-    const action = { title: 'Retry', trailingIcon: 'refresh-cw', onPress: onRefresh };
-    return <Notice tone="neutral" message={message} action={action} />;
+    return <Notice tone="neutral" message={message} action={createRetryAction(onRefresh)} />;
   }
   if (hasNextPage) return <Button title="Show more" variant="text" onPress={onLoadMore} />;
   if (items.length > 0) return null;

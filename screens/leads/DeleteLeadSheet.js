@@ -1,13 +1,13 @@
 import { AppText, BottomSheet, Button, ConfirmSheet, Notice, showToast } from '../../components';
 import { COLORS } from '../../constants/theme';
 import { useDeleteLeadMutation } from '../../queries/leads';
-import { useSyncStatus } from '../../queries/unsentChanges';
+import { useIsOnline } from '../../queries/useServerQuery';
 import { showErrorToast } from '../common/showErrorToast';
 
 /** Confirms the deletion of `lead`, or says why a converted lead cannot be deleted. */
 export function DeleteLeadSheet({ lead, onDeleted, onClose }) {
   const deleteLead = useDeleteLeadMutation();
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
 
   async function confirmDeletion() {
     try {

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Chip, ChipGroup, ChipRow, RemovableChip } from '../../components';
 import {
   createOptions,
+  getPeriodText,
   LEAD_STATUS_LABELS,
-  PERIOD_LABELS,
   PRIORITY_LABELS,
 } from '../../constants/labels';
 import { SPACING } from '../../constants/theme';
@@ -48,7 +48,7 @@ export const LeadFilters = memo(function LeadFilters({
       {convertedIn ? (
         <ChipRow>
           <RemovableChip
-            label={`Converted ${PERIOD_LABELS[convertedIn].label.toLowerCase()}`}
+            label={`Converted ${getPeriodText(convertedIn)}`}
             onRemove={() => onChange({ convertedIn: null })}
           />
         </ChipRow>

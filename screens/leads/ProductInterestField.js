@@ -1,4 +1,11 @@
-import { Field, FormChipGroup, Notice, Skeleton, SkeletonBlock } from '../../components';
+import {
+  createRetryAction,
+  Field,
+  FormChipGroup,
+  Notice,
+  Skeleton,
+  SkeletonBlock,
+} from '../../components';
 import { RADII, SIZES } from '../../constants/theme';
 import { useProductsQuery } from '../../queries/products';
 
@@ -23,7 +30,7 @@ export function ProductInterestField({ form, savedProductIds = [] }) {
         <Notice
           tone="neutral"
           message="Couldn't load the products. You can save now and add them later."
-          action={{ title: 'Retry', trailingIcon: 'refresh-cw', onPress: refresh }}
+          action={createRetryAction(refresh)}
         />
       </Field>
     );

@@ -6,10 +6,8 @@ import { useApplicationQuery } from '../../queries/applications';
 import { useLeadQuery } from '../../queries/leads';
 import { useProductsQuery } from '../../queries/products';
 import { useNewId } from '../../queries/useQueuedMutation';
-import { RecordPlaceholder } from '../common/RecordPlaceholder';
+import { FORBIDDEN_ERROR, RecordPlaceholder } from '../common/RecordPlaceholder';
 import { createAccountRoute, createExitAction } from './exitAction';
-
-const FORBIDDEN_ERROR = { code: 'forbidden' };
 
 /** @param lead The lead to convert, or undefined. */
 function createNewDraft(id, lead) {

@@ -1,4 +1,4 @@
-import { Badge, HeaderBadge, Notice } from '../../components';
+import { Badge, createRetryAction, HeaderBadge, Notice } from '../../components';
 import { getErrorMessage } from '../../constants/messages';
 import { useObservable } from '../../queries/useObservable';
 
@@ -20,7 +20,7 @@ export function StorageFailureNotice({ autosave }) {
       tone="danger"
       icon="alert-circle"
       message={getErrorMessage({ code: 'storage_failed' })}
-      action={{ title: 'Retry', trailingIcon: 'refresh-cw', onPress: autosave.trySave }}
+      action={createRetryAction(autosave.trySave)}
     />
   );
 }

@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { ActionBar, Button, PagedList, Screen, ScreenHeader } from '../../components';
 import { useSession } from '../../context/SessionContext';
 import { formatPlural } from '../../formatting';
-import { useCommandActions, useSyncStatus, useUnsentCommands } from '../../queries/unsentChanges';
+import { useCommandActions, useUnsentCommands } from '../../queries/unsentChanges';
+import { useIsOnline } from '../../queries/useServerQuery';
 import { OfflineBanner } from '../common/ConnectionBanner';
 import { showErrorToast } from '../common/showErrorToast';
 import { DiscardChangeSheet } from './DiscardChangeSheet';
@@ -18,7 +19,7 @@ const EMPTY_STATE = {
 
 export function UnsentChangesScreen({ navigation }) {
   const { timeZone } = useSession();
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const commands = useUnsentCommands();
   const { retry, sendNow } = useCommandActions();
   const [commandToDiscard, setCommandToDiscard] = useState(null);
