@@ -10,7 +10,7 @@ export function useSession() {
   return useContext(SessionContext);
 }
 
-/** The signed-in agent's sync runtime. Only `queries/` uses it. */
+/** The signed-in agent's sync runtime. Screens use it only through `queries/`. */
 export function useRuntime() {
   return useSession().runtime;
 }

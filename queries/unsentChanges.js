@@ -16,7 +16,7 @@ import { useIsOnline } from './useServerQuery';
 
 export { canDetachDraft, hasFieldConflict } from '../sync/conflicts';
 
-function isHandedOver(command) {
+function isUnsentAndReleased(command) {
   return isUnsent(command) && !command.isHeld;
 }
 
@@ -25,10 +25,13 @@ export function useSyncStatus() {
   const { queue, snapshotStore } = useRuntime();
   return {
     isOnline: useIsOnline(),
-    unsentCount: useObservable(queue.commands, (commands) => commands.filter(isHandedOver).length),
+    unsentCount: useObservable(
+      queue.commands,
+      (commands) => commands.filter(isUnsentAndReleased).length,
+    ),
     refusedCount: useObservable(
       queue.commands,
-      (commands) => commands.filter(isHandedOver).filter(({ error }) => error).length,
+      (commands) => commands.filter(isUnsentAndReleased).filter(({ error }) => error).length,
     ),
     updatedAt: useObservable(snapshotStore.snapshot, (snapshot) => snapshot?.updatedAt),
   };
@@ -42,7 +45,7 @@ export function useUnsentCommands() {
   return useMemo(
     () =>
       listUnsentCommands(commands)
-        .filter(isHandedOver)
+        .filter(isUnsentAndReleased)
         .map((command) =>
           inFlight.get(command.customerId) === command.id
             ? { ...command, state: 'in_flight' }

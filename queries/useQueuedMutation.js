@@ -12,7 +12,7 @@ import { useIsOnline } from './useServerQuery';
  * - `send` resolves once the server confirms, and otherwise rejects with an error that has a `code`.
  * - `saveOnPhone` resolves once the write is stored for later.
  * - `canSaveOnPhone` is true while offline, and after a failure that a later attempt may overcome.
- * - `refusedCommand` is the write that the server refused, for `ConflictSheet`.
+ * - `refusedCommand` is the write that the server refused, for `RefusalNotice`.
  * - `cancel` withdraws a write that failed. Unmounting does the same.
  */
 export function useQueuedMutation(createInput) {

@@ -45,7 +45,7 @@ export function createListQueryOptions(definition, api, parameters) {
  * whenever it does not. Returns `{ listProps, totalCount, firstPage, isStored, records }`, where
  * `listProps` are props of `PagedList`.
  * @param {ListDefinition} definition
- * @param filters Query parameters, including `scope` and `agentId`. Empty ones are ignored.
+ * @param allFilters Query parameters, including `scope` and `agentId`. Empty ones are ignored.
  * @param [requestParameters] Sent to the server in place of the filters.
  */
 export function useRecordList(definition, allFilters, requestParameters) {

@@ -122,7 +122,7 @@ export function createCommandQueue({ collection, createId, reportError }) {
         return saveCommands(replaced.map((command) => replacePayload(command, input)));
       }),
 
-    /** Hands held commands over to the background. */
+    /** Clears `isHeld`, so that the commands are shown and sent in the background. */
     release: (ids) =>
       runExclusive(() => {
         const heldCommands = findCommands(ids).filter(({ isHeld }) => isHeld);

@@ -66,7 +66,7 @@ export function createCommandStore({ collection, reportError }) {
       return command;
     },
 
-    /** The server's answer is a fact even if storing it fails; a restart then replays the request. */
+    /** Publishes the answer even if storing it fails; a restart then replays the request. */
     async saveAnswer(command) {
       try {
         await writeCommand(command);

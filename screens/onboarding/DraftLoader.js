@@ -21,8 +21,8 @@ function createNewDraft(id, lead) {
   };
 }
 
-/** Returns a `{ subject, query }` for `RecordPlaceholder` unless the agent can edit the record. */
-function findObstacle(subject, query) {
+/** Returns the props of `RecordPlaceholder`, or null if the agent can edit the record. */
+function getPlaceholderProps(subject, query) {
   if (!query.data) return { subject, query };
   return query.isOwn ? null : { subject, query: { ...query, error: FORBIDDEN_ERROR } };
 }
@@ -42,14 +42,14 @@ export function DraftLoader({ leadId, draftId, onLoaded }) {
   const isSubmitted = Boolean(application) && application.status !== 'draft';
   const accountId = isSubmitted ? application.id : leadQuery.data?.convertedAccountId;
 
-  const obstacle =
-    (leadId && findObstacle('this lead', leadQuery)) ||
-    (storedDraftId && findObstacle('this draft', applicationQuery)) ||
+  const placeholderProps =
+    (leadId && getPlaceholderProps('this lead', leadQuery)) ||
+    (storedDraftId && getPlaceholderProps('this draft', applicationQuery)) ||
     ((productsQuery.isLoading || productsQuery.error) && {
       subject: 'the products',
       query: productsQuery,
     });
-  const isReady = !obstacle && !accountId;
+  const isReady = !placeholderProps && !accountId;
 
   useEffect(() => {
     if (!accountId) return;
@@ -63,5 +63,7 @@ export function DraftLoader({ leadId, draftId, onLoaded }) {
   }, [application, isReady, leadQuery.data, newId, onLoaded]);
 
   if (isReady) return null;
-  return <RecordPlaceholder title="Open account" {...(accountId ? { query: {} } : obstacle)} />;
+  return (
+    <RecordPlaceholder title="Open account" {...(accountId ? { query: {} } : placeholderProps)} />
+  );
 }

@@ -41,7 +41,7 @@ export function useSubmission(draft, { form, step, autosave, openErrors }, onRec
 
   // If only the response was lost, the account exists, and the same command replays that response.
   const { data: account } = useAccountQuery(mutation.hasFailed && failedValues ? draft.id : null);
-  const hasArrived = Boolean(account);
+  const isAccountCreated = Boolean(account);
   const replaySubmit = useEffectEvent(() => {
     hideToast();
     const replay = mutation.send({ values: form.getValues(), accountValues: failedValues });
@@ -49,8 +49,8 @@ export function useSubmission(draft, { form, step, autosave, openErrors }, onRec
     replay.then(onRecovered, () => {});
   });
   useEffect(() => {
-    if (hasArrived) replaySubmit();
-  }, [hasArrived]);
+    if (isAccountCreated) replaySubmit();
+  }, [isAccountCreated]);
 
   return {
     ...mutation,

@@ -1,10 +1,10 @@
 import { LEAD_STATUS_LABELS } from '../../constants/labels';
 import { ROUTES } from '../../navigation/routes';
 
-const openLead = ({ recordId }) => [ROUTES.leadDetail, { leadId: recordId }];
-const openWizard = ({ recordId }) => [ROUTES.wizard, { draftId: recordId }];
+const getLeadRoute = ({ recordId }) => [ROUTES.leadDetail, { leadId: recordId }];
+const getWizardRoute = ({ recordId }) => [ROUTES.wizard, { draftId: recordId }];
 
-function openFollowUpTarget({ parentId, payload }) {
+function getFollowUpTargetRoute({ parentId, payload }) {
   return payload.targetType === 'lead'
     ? [ROUTES.leadDetail, { leadId: parentId }]
     : [ROUTES.accountDetail, { accountId: parentId }];
@@ -20,11 +20,11 @@ const DETAILS = {
   changeLeadStatus: {
     icon: 'flag',
     getTitle: ({ payload }) => `Status: ${LEAD_STATUS_LABELS[payload.to].label}`,
-    getFixRoute: openLead,
+    getFixRoute: getLeadRoute,
   },
   deleteLead: { icon: 'trash-2', getTitle: () => 'Delete lead' },
-  saveDraft: { icon: 'edit-3', getTitle: () => 'Draft', getFixRoute: openWizard },
-  submitDraft: { icon: 'send', getTitle: () => 'Submit account', getFixRoute: openWizard },
+  saveDraft: { icon: 'edit-3', getTitle: () => 'Draft', getFixRoute: getWizardRoute },
+  submitDraft: { icon: 'send', getTitle: () => 'Submit account', getFixRoute: getWizardRoute },
   discardDraft: { icon: 'trash-2', getTitle: () => 'Discard draft' },
   updateIdentity: {
     icon: 'user',
@@ -36,11 +36,15 @@ const DETAILS = {
     getTitle: () => 'KYC',
     getFixRoute: ({ recordId }) => [ROUTES.kyc, { accountId: recordId }],
   },
-  saveFollowUp: { icon: 'calendar', getTitle: () => 'Follow-up', getFixRoute: openFollowUpTarget },
+  saveFollowUp: {
+    icon: 'calendar',
+    getTitle: () => 'Follow-up',
+    getFixRoute: getFollowUpTargetRoute,
+  },
   completeFollowUp: {
     icon: 'check-circle',
     getTitle: () => 'Follow-up outcome',
-    getFixRoute: openFollowUpTarget,
+    getFixRoute: getFollowUpTargetRoute,
   },
   unreadable: { icon: 'alert-triangle', getTitle: () => 'Damaged change' },
 };

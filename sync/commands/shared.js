@@ -25,7 +25,7 @@ export function createOwnedFields({ recordId, savedAt }, { agent, branch }) {
   };
 }
 
-/** A record that the server does not have is as good as deleted. */
+/** Treats `not_found` and `record_deleted` as a successful deletion. */
 export async function awaitDeletion(request, id) {
   try {
     await request;
