@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 
 import { BottomSheet } from '../../components';
-import { DiscardSheet } from './useDiscardGuard';
+import { DiscardSheet } from './DiscardSheet';
 
 /**
  * A `BottomSheet` that asks before it closes a changed `form`. The question replaces the sheet,
