@@ -10,11 +10,12 @@ const FORBIDDEN_IMPORTS = {
   queries: ['components', 'screens', 'navigation', 'device'],
   context: ['screens', 'navigation', 'device'],
   components: ['api', 'sync', 'queries', 'screens', 'navigation', 'device'],
-  screens: ['device'],
+  screens: ['api', 'sync', 'device'],
   navigation: ['device'],
   device: ['api', 'sync', 'queries', 'context', 'screens', 'navigation'],
   formatting: ['api', 'sync', 'queries', 'context', 'components', 'screens', 'device'],
   constants: ['api', 'sync', 'queries', 'context', 'components', 'screens', 'device'],
+  utils: ['api', 'sync', 'queries', 'context', 'components', 'screens', 'navigation', 'device'],
 };
 const APP_PATHS = ['App.js', 'index.js', ...Object.keys(FORBIDDEN_IMPORTS)];
 const APP_FILES = APP_PATHS.map((path) => (path.endsWith('.js') ? path : `${path}/**`));

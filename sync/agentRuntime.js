@@ -1,12 +1,12 @@
 import { createApi } from '../api';
 import { openEventStream } from '../api/eventStream';
+import { createObservable } from '../utils/observable';
 import { applyPendingCommands } from './applyPendingCommands';
 import { listConfirmedIds } from './commandList';
 import { createCommandQueue } from './commandQueue';
 import { createCommandSender } from './commandSender';
 import { createConnection } from './connection';
 import { openEncryptedStorage } from './encryptedStorage';
-import { createObservable } from './observable';
 import { createPhotoStore } from './photoStore';
 import { createReadCache } from './readCache';
 import { createSnapshotStore } from './snapshotStore';

@@ -1,3 +1,4 @@
+import { createMutex } from '../utils/mutex';
 import {
   findCustomerId,
   isConflict,
@@ -7,7 +8,6 @@ import {
 } from './commandList';
 import { COMMAND_TYPES } from './commands';
 import { createCommandStore } from './commandStore';
-import { createMutex } from './mutex';
 import { createVersionTracker } from './versionTracker';
 
 /** Returns the unsent commands whose payload `input` takes over, instead of being appended. */

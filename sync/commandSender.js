@@ -1,9 +1,9 @@
 import { ApiError, isRefusal } from '../api/ApiError';
 import { getBackoffDelayMs } from '../api/backoff';
 import { REQUEST_TIMEOUT_MS } from '../api/httpClient';
+import { createObservable } from '../utils/observable';
 import { isUnsent, listSendableCommands } from './commandList';
 import { COMMAND_TYPES } from './commands';
-import { createObservable } from './observable';
 import { SyncError } from './SyncError';
 
 const MAX_CONCURRENT_REQUESTS = 3;

@@ -1,5 +1,5 @@
+import { createObservable } from '../utils/observable';
 import { compareCommands, isUnsent } from './commandList';
-import { createObservable } from './observable';
 
 /** Stands for a stored command that cannot be read, so that the agent sees it and can discard it. */
 function createUnreadableCommand(id) {

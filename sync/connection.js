@@ -1,5 +1,5 @@
 import { getBackoffDelayMs } from '../api/backoff';
-import { createObservable } from './observable';
+import { createObservable } from '../utils/observable';
 
 /**
  * Tracks whether the server can be reached. A phone with Wi-Fi but no route to the server is

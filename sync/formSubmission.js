@@ -1,5 +1,5 @@
+import { createMutex } from '../utils/mutex';
 import { COMMAND_TYPES } from './commands';
-import { createMutex } from './mutex';
 
 /**
  * The commands of one open form. They are held, neither shown nor sent in the background, until

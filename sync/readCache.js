@@ -1,4 +1,4 @@
-import { createMutex } from './mutex';
+import { createMutex } from '../utils/mutex';
 
 /** Server data kept for offline reading. Losing it loses no work, so failures are only reported. */
 export function createReadCache({ collection, reportError }) {

@@ -1,7 +1,7 @@
 import { createApi } from '../api';
+import { createMutex } from '../utils/mutex';
+import { createObservable } from '../utils/observable';
 import { openAgentRuntime } from './agentRuntime';
-import { createMutex } from './mutex';
-import { createObservable } from './observable';
 import { loadSession, removeSession, saveSession } from './sessionStore';
 import { SyncError } from './SyncError';
 

@@ -1,7 +1,7 @@
 import debounce from 'lodash.debounce';
 
+import { createObservable } from '../utils/observable';
 import { listConfirmedIds } from './commandList';
-import { createObservable } from './observable';
 import { indexRecords } from './records';
 
 const CACHE_NAME = 'snapshot';

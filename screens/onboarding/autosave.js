@@ -1,7 +1,7 @@
 import debounce from 'lodash.debounce';
 
-import { createMutex } from '../../sync/mutex';
-import { createObservable } from '../../sync/observable';
+import { createMutex } from '../../utils/mutex';
+import { createObservable } from '../../utils/observable';
 
 const TYPING_PAUSE_MS = 800;
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import axios from 'axios';
-import { createObservable } from '../../sync/observable';
 import { createSessionManager } from '../../sync/sessionManager';
+import { createObservable } from '../../utils/observable';
 import { cipher, createStorageServices } from '../support/memoryStorage';
 
 const waitForever = () => new Promise(() => {});

@@ -1,7 +1,7 @@
 import { InfiniteQueryObserver, QueryObserver } from '@tanstack/react-query';
 import { subscribeToChanges } from '../../queries/liveUpdates';
 import { createQueryClient } from '../../queries/queryClient';
-import { createObservable } from '../../sync/observable';
+import { createObservable } from '../../utils/observable';
 import { registerCleanup } from '../support/cleanup';
 
 const RESPONSE_DELAY_MS = 200;

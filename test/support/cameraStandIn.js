@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useEffect, useEffectEvent, useImperativeHandle, useSyncExternalStore } from 'react';
 import { View } from 'react-native';
-import { createObservable } from '../../sync/observable';
+import { createObservable } from '../../utils/observable';
 
 /** The base64 that `capturePhoto` returns: the first bytes of a JPEG. */
 export const PHOTO_BASE64 = '/9j/4AAQSkZJRgABAQAAAQABAAD/2Q==';

@@ -12,7 +12,7 @@
  */
 import { randomUUID } from 'node:crypto';
 import { View } from 'react-native';
-import { createObservable } from '../../sync/observable';
+import { createObservable } from '../../utils/observable';
 import { createCameraStandIn } from './cameraStandIn';
 import { cipher, createStorageServices } from './memoryStorage';
 
