@@ -29,7 +29,12 @@ export function AgentProviders({ children }) {
   }, [persistOptions, queryClient, runtime]);
 
   return (
-    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+    <PersistQueryClientProvider
+      client={queryClient}
+      persistOptions={persistOptions}
+      // Stored data may predate changes that were made while the app was closed.
+      onSuccess={() => queryClient.invalidateQueries()}
+    >
       <BankCalendarProvider>
         <ScopeProvider>
           <RestoreGate>{children}</RestoreGate>
