@@ -8,11 +8,13 @@ const HEARTBEAT_TIMEOUT_MS = 50_000;
 /**
  * Opens the server's event stream and reconnects with backoff. Returns a function that closes it.
  * @param options.onChanges Called with `[{ resource, id, agentId }]`.
- * @param options.onGap Called on each connection and whenever the server may have missed changes.
+ * @param options.onGap Called on each connection and whenever the server may have missed changes,
+ *   with `{ isFirstConnection }`.
  * @param options.onUnauthorized Called once when the token is refused; the stream then stays closed.
  */
 export function openEventStream({ fetchStream, apiUrl, token, onChanges, onGap, onUnauthorized }) {
   let isClosed = false;
+  let isFirstAttempt = true;
   let failureCount = 0;
   let abortController;
   let timer;
@@ -20,7 +22,8 @@ export function openEventStream({ fetchStream, apiUrl, token, onChanges, onGap, 
   function handleEvent({ event, data }) {
     failureCount = 0;
     if (event === 'change') onChanges(JSON.parse(data).changes);
-    else if (event === 'ready' || event === 'resync') onGap();
+    else if (event === 'ready') onGap({ isFirstConnection: isFirstAttempt });
+    else if (event === 'resync') onGap({ isFirstConnection: false });
   }
 
   function restartHeartbeatTimer() {
@@ -61,6 +64,7 @@ export function openEventStream({ fetchStream, apiUrl, token, onChanges, onGap, 
       onUnauthorized();
       return;
     }
+    isFirstAttempt = false;
     failureCount += 1;
     timer = setTimeout(connect, getBackoffDelayMs(failureCount));
   }

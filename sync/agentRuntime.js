@@ -75,6 +75,12 @@ export async function openAgentRuntime({ services, apiUrl, session, onUnauthoriz
     else lastChange.setValue({ isOwn: false });
   }
 
+  function handleGap({ isFirstConnection }) {
+    lastChange.setValue({ isOwn: true });
+    // A snapshot was requested together with the first connection.
+    if (!isFirstConnection) snapshotStore.scheduleRefresh();
+  }
+
   /** Catches up and listens for changes while the app is online and in the foreground. */
   function startLiveUpdates() {
     let isForeground = true;
@@ -90,7 +96,7 @@ export async function openAgentRuntime({ services, apiUrl, session, onUnauthoriz
         apiUrl,
         token,
         onChanges: handleChanges,
-        onGap: notifyOwnChange,
+        onGap: handleGap,
         onUnauthorized,
       });
     }

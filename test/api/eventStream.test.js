@@ -58,12 +58,15 @@ test('a change event that is split across chunks is reported once', async () => 
   expect(onChanges.mock.calls).toEqual([[[{ resource: 'leads' }]]]);
 });
 
-test.each(['ready', 'resync'])('a %s event is reported as a gap', async (eventName) => {
+test.each([
+  ['ready', true],
+  ['resync', false],
+])('a %s event is reported as a gap', async (eventName, isFirstConnection) => {
   const { connections, onGap } = await openStream();
 
   await connections[0].write(`event: ${eventName}\ndata: {}\n\n`);
 
-  expect(onGap).toHaveBeenCalledTimes(1);
+  expect(onGap.mock.calls).toEqual([[{ isFirstConnection }]]);
 });
 
 test('heartbeats keep the connection open', async () => {
@@ -92,7 +95,7 @@ test('a stream that ends is reopened, and the gap is reported', async () => {
   await jest.advanceTimersByTimeAsync(MAX_BACKOFF_MS);
   await connections[1].write(READY_EVENT);
 
-  expect(onGap).toHaveBeenCalledTimes(1);
+  expect(onGap.mock.calls).toEqual([[{ isFirstConnection: false }]]);
 });
 
 test('a failing server is retried with backoff', async () => {
