@@ -1,4 +1,4 @@
-import { createAccountSteps } from './support/accounts.js';
+import { createSteps } from './support/steps.js';
 import { expect, test } from './support/index.js';
 
 test('filtering by Savings shows only the Savings account', async ({
@@ -7,7 +7,7 @@ test('filtering by Savings shows only the Savings account', async ({
   openApp,
   page,
 }) => {
-  const { getButton, getRow, openTab } = createAccountSteps(page);
+  const { getButton, getRow, openTab } = createSteps(page);
   await factories.createAccount(agent, { accountType: 'savings', customer: { fullName: 'Kavya' } });
   await factories.createAccount(agent, { accountType: 'current', customer: { fullName: 'Imran' } });
   await openApp();

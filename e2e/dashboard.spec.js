@@ -1,4 +1,4 @@
-import { createAccountSteps } from './support/accounts.js';
+import { createSteps } from './support/steps.js';
 import { expect, test } from './support/index.js';
 
 function getTile(page, label, count) {
@@ -25,7 +25,7 @@ test("a second phone's dashboard follows Submit and activation without a refresh
   openSecondApp,
   page,
 }) => {
-  const { enterKitNumber, getButton, openTab } = createAccountSteps(page);
+  const { enterKitNumber, getButton, openTab } = createSteps(page);
   await factories.createDraft(agent, { products: ['debit_card', 'fixed_deposit'] });
   const { page: secondPage } = await openSecondApp();
   await expect(getTile(secondPage, 'Accounts created', 0)).toBeVisible();

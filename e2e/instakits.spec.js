@@ -1,4 +1,4 @@
-import { createAccountSteps } from './support/accounts.js';
+import { createSteps } from './support/steps.js';
 import { expect, test } from './support/index.js';
 
 test('a kit activates an account and cannot be issued again', async ({
@@ -8,7 +8,7 @@ test('a kit activates an account and cannot be issued again', async ({
   openApp,
   page,
 }) => {
-  const { getButton, getText, openAccount, enterKitNumber } = createAccountSteps(page);
+  const { getButton, getText, openAccount, enterKitNumber } = createSteps(page);
   const [{ kitNumber }] = agent.kits;
   const account = await factories.createAccount(agent, { status: 'kyc_verified' });
   await factories.createAccount(agent, { status: 'kyc_verified', customer: { fullName: 'Kavya' } });

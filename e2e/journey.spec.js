@@ -1,4 +1,4 @@
-import { createAccountSteps } from './support/accounts.js';
+import { createSteps } from './support/steps.js';
 import { expect, test } from './support/index.js';
 
 const MAX_TAP_COUNT = 20;
@@ -10,7 +10,7 @@ test(`a new lead becomes an active account within ${MAX_TAP_COUNT} taps`, async 
   page,
   server,
 }) => {
-  const { getButton, getText, openTab } = createAccountSteps(page);
+  const { getButton, getText, openTab } = createSteps(page);
   const getRadio = (name) => page.getByRole('radio', { name });
   const typeInto = (name, text) => page.getByRole('textbox', { name }).fill(text);
   const [{ kitNumber }] = agent.kits;

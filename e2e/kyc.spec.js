@@ -1,5 +1,5 @@
 import { FAKE_REJECTION_REASON } from '../server/dev/fake-kyc-verifier.js';
-import { createAccountSteps } from './support/accounts.js';
+import { createSteps } from './support/steps.js';
 import { expect, test } from './support/index.js';
 
 async function fetchStatus(api, account) {
@@ -13,7 +13,7 @@ test('KYC in airplane mode waits in Pending and is sent on reconnecting', async 
   openApp,
   page,
 }) => {
-  const { getButton, getRow, getText, openAccount, openTab } = createAccountSteps(page);
+  const { getButton, getRow, getText, openAccount, openTab } = createSteps(page);
   const account = await factories.createAccount(agent);
   const phone = await openApp();
   await openAccount('Ananya Rao');
@@ -40,7 +40,7 @@ test('a rejected KYC fails the account and shows the reason', async ({
   openApp,
   page,
 }) => {
-  const { getButton, getText, openAccount } = createAccountSteps(page);
+  const { getButton, getText, openAccount } = createSteps(page);
   const customer = { idType: 'passport', idNumber: 'K1230000' };
   const account = await factories.createAccount(agent, { customer });
   await openApp();
@@ -61,7 +61,7 @@ test('corrected details pass KYC after a rejection', async ({
   openApp,
   page,
 }) => {
-  const { getButton, openAccount } = createAccountSteps(page);
+  const { getButton, openAccount } = createSteps(page);
   const customer = { idType: 'passport', idNumber: 'K1230000' };
   const account = await factories.createAccount(agent, { status: 'kyc_failed', customer });
   await openApp();

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createAccountSteps } from './support/accounts.js';
+import { createSteps } from './support/steps.js';
 import { expect, test } from './support/index.js';
 import { scrollToLead } from './support/leadList.js';
 import { recordRequests } from './support/requests.js';
@@ -24,7 +24,7 @@ test.beforeEach(async ({ agent, factories }) => {
 /** Scrolls to the deep lead. `addLead` adds one at the top, as another phone would. */
 async function openDeepList({ api, openApp, page, server }) {
   await openApp();
-  const { getText, openTab } = createAccountSteps(page);
+  const { getText, openTab } = createSteps(page);
   const { takeRequests } = recordRequests(page, server.url);
   await openTab('Leads');
   const row = await scrollToLead(page, DEEP_LEAD_NAME);
@@ -65,7 +65,7 @@ test('the mounted rows stay bounded at every scroll offset', async ({ openApp, p
   await phone.waitForSnapshot();
   // Offline, the list holds every stored lead at once.
   await phone.setOnline(false);
-  await createAccountSteps(page).openTab('Leads');
+  await createSteps(page).openTab('Leads');
 
   for (let offset = 0; offset <= ROW_HEIGHT; offset += SCROLL_STEP) {
     await page.getByTestId('lead-list').evaluate((list, top) => (list.scrollTop = top), offset);

@@ -1,4 +1,4 @@
-import { createAccountSteps } from './support/accounts.js';
+import { createSteps } from './support/steps.js';
 import { expect, test } from './support/index.js';
 
 async function openAppOffline(openApp) {
@@ -15,7 +15,7 @@ test('a lead that was never viewed can be found and opened offline', async ({
   openApp,
   page,
 }) => {
-  const { getText, openTab } = createAccountSteps(page);
+  const { getText, openTab } = createSteps(page);
   await factories.createLead(agent, { fullName: 'मीरा जोशी', notes: 'Runs a tailoring shop' });
   await factories.createLead(agent, { fullName: 'Kavya' });
   await openAppOffline(openApp);
@@ -34,7 +34,7 @@ test('a whole onboarding done offline, across a restart, arrives in order', asyn
   page,
   server,
 }) => {
-  const { getButton, getRow, getText, openTab } = createAccountSteps(page);
+  const { getButton, getRow, getText, openTab } = createSteps(page);
   const choose = (name) => page.getByRole('radio', { name }).click();
   const typeInto = (name, text) => page.getByRole('textbox', { name }).fill(text);
   const saveOnPhone = () => getButton('Save on this phone').click();

@@ -1,25 +1,5 @@
-import { createAccountSteps } from './support/accounts.js';
+import { createSteps } from './support/steps.js';
 import { expect, test } from './support/index.js';
-
-function createWizardSteps(page) {
-  const steps = createAccountSteps(page);
-  return {
-    ...steps,
-    getInput: (name) => page.getByRole('textbox', { name, exact: true }),
-    getRadio: (name) => page.getByRole('radio', { name, exact: true }),
-    getProgress: (step) => page.getByRole('progressbar', { name: `Step ${step} of 5` }),
-
-    async openLead({ fullName }) {
-      await steps.openTab('Leads');
-      await page.getByTestId('lead-row').filter({ hasText: fullName }).click();
-    },
-
-    async openDrafts() {
-      await steps.openTab('Accounts');
-      await steps.openTab('Drafts');
-    },
-  };
-}
 
 test("Convert opens step 1, and step 2 has the lead's name and mobile", async ({
   agent,
@@ -27,7 +7,7 @@ test("Convert opens step 1, and step 2 has the lead's name and mobile", async ({
   openApp,
   page,
 }) => {
-  const { getButton, getInput, getProgress, getRadio, openLead } = createWizardSteps(page);
+  const { getButton, getInput, getProgress, getRadio, openLead } = createSteps(page);
   const lead = await factories.createLead(agent, { fullName: 'Kavya Nair', mobile: '9845014821' });
   await openApp();
   await openLead(lead);
@@ -47,7 +27,7 @@ test('a Current account cannot pass step 4 without a business name', async ({
   openApp,
   page,
 }) => {
-  const { getButton, getInput, getProgress, getText, openDrafts } = createWizardSteps(page);
+  const { getButton, getInput, getProgress, getText, openDrafts } = createSteps(page);
   await factories.createDraft(agent, { accountType: 'current', businessName: '', currentStep: 4 });
   await openApp();
   await openDrafts();
@@ -65,7 +45,7 @@ test('after the app is closed at step 3, Continue resumes there with the data', 
   page,
 }) => {
   const { getButton, getInput, getProgress, getRadio, getText, openDrafts, openTab } =
-    createWizardSteps(page);
+    createSteps(page);
   const debitCard = page.getByRole('checkbox', { name: 'Debit card' });
   const phone = await openApp();
   await openTab('Accounts');
@@ -101,7 +81,7 @@ test('Submit creates a pending KYC account and converts its lead', async ({
   openApp,
   page,
 }) => {
-  const { getButton, getText, openLead } = createWizardSteps(page);
+  const { getButton, getText, openLead } = createSteps(page);
   const lead = await factories.createLead(agent);
   const draft = await factories.createDraft(agent, { leadId: lead.id });
   await openApp();
@@ -125,7 +105,7 @@ test('converting twice, leaving and converting again makes one draft', async ({
   openApp,
   page,
 }) => {
-  const { getButton, getRadio, openLead } = createWizardSteps(page);
+  const { getButton, getRadio, openLead } = createSteps(page);
   const lead = await factories.createLead(agent);
   await openApp();
   await openLead(lead);
@@ -147,7 +127,7 @@ test("after Submit, back skips the submitted draft's screen", async ({
   openApp,
   page,
 }) => {
-  const { getButton, getRow, getText, openDrafts } = createWizardSteps(page);
+  const { getButton, getRow, getText, openDrafts } = createSteps(page);
   await factories.createDraft(agent);
   await openApp();
   await openDrafts();

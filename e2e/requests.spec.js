@@ -1,4 +1,4 @@
-import { createAccountSteps } from './support/accounts.js';
+import { createSteps } from './support/steps.js';
 import { expect, test } from './support/index.js';
 import { recordRequests } from './support/requests.js';
 
@@ -41,7 +41,7 @@ async function createRecords(factories, agent) {
 
 /** Resolves with the result of `findChainedRequests` for the last action of `path`. */
 async function openScreen({ page, server }, [tabName, ...buttonNames]) {
-  const { getRow, openTab } = createAccountSteps(page);
+  const { getRow, openTab } = createSteps(page);
   const actions = [
     () => openTab(tabName),
     ...buttonNames.map((name) => () => getRow(name).click()),
@@ -68,7 +68,7 @@ for (const [screenName, path] of Object.entries(SCREEN_PATHS)) {
 }
 
 test('an autosave makes one request', async ({ agent, factories, openApp, page, server }) => {
-  const { getButton, getText, openTab } = createAccountSteps(page);
+  const { getButton, getText, openTab } = createSteps(page);
   const { takeRequests } = recordRequests(page, server.url);
   await factories.createDraft(agent, { customer: { fullName: DRAFT }, currentStep: 2 });
   await openApp();

@@ -1,4 +1,4 @@
-import { createAccountSteps } from '../support/accounts.js';
+import { createSteps } from '../support/steps.js';
 import { expect, test } from './support.js';
 
 const LONG_NAME = 'Venkatanarasimharajuvaripeta Lakshmi Subrahmanyam Chandrasekhar';
@@ -43,7 +43,7 @@ async function createDrafts(factories, agent) {
 }
 
 test('the list and each status', async ({ agent, factories, openApp, page, capture }) => {
-  const { getButton, getRow, openAccount, openTab } = createAccountSteps(page);
+  const { getButton, getRow, openAccount, openTab } = createSteps(page);
   for (const [index, [fullName, status, fields]] of ACCOUNTS.entries()) {
     const mobile = `98450${10353 + index * 1117}`;
     const lead = await factories.createLead(agent, { fullName, mobile });
@@ -68,7 +68,7 @@ test('the list and each status', async ({ agent, factories, openApp, page, captu
 });
 
 test('filters and search', async ({ agent, factories, openApp, page, capture }) => {
-  const { getButton, getRow } = createAccountSteps(page);
+  const { getButton, getRow } = createSteps(page);
   await factories.createAccount(agent);
   await openApp();
   await page.getByRole('button', { name: /^Accounts created/ }).click();
@@ -85,7 +85,7 @@ test('filters and search', async ({ agent, factories, openApp, page, capture }) 
 });
 
 test('drafts', async ({ agent, factories, openApp, page, capture }) => {
-  const { getButton, getRow, openTab } = createAccountSteps(page);
+  const { getButton, getRow, openTab } = createSteps(page);
   await createDrafts(factories, agent);
   const phone = await openApp();
   await openTab('Accounts');
@@ -108,7 +108,7 @@ test('drafts', async ({ agent, factories, openApp, page, capture }) => {
 });
 
 test('the confirmation after Submit', async ({ agent, factories, openApp, page, capture }) => {
-  const { getButton, openTab } = createAccountSteps(page);
+  const { getButton, openTab } = createSteps(page);
   await factories.createDraft(agent);
   await factories.createDraft(agent, { customer: { fullName: 'Kavya' } });
   const phone = await openApp();
@@ -130,7 +130,7 @@ test('the confirmation after Submit', async ({ agent, factories, openApp, page, 
 });
 
 test("a supervisor's view", async ({ agent, factories, openApp, page, capture }) => {
-  const { getRow, openTab } = createAccountSteps(page);
+  const { getRow, openTab } = createSteps(page);
   const supervisor = await factories.createAgent({ role: 'supervisor', branchId: agent.branchId });
   await factories.createAccount(agent, { status: 'kyc_failed' });
   await factories.createAccount(agent, {
@@ -158,7 +158,7 @@ test('five-digit counts and 12 products', async ({
   server,
   capture,
 }) => {
-  const { getButton, getRow, openTab } = createAccountSteps(page);
+  const { getButton, getRow, openTab } = createSteps(page);
   const { id } = await factories.createAccount(agent, { customer: { fullName: LONG_NAME } });
   const { body: snapshot } = await api.get('/offline-snapshot');
   const products = Array.from({ length: 12 }, (_, index) => ({
@@ -194,7 +194,7 @@ test('loading', async ({ openApp, page, capture, holdRequests }) => {
   await holdRequests('/offline-snapshot');
   await holdRequests('/accounts');
   await openApp();
-  await createAccountSteps(page).openTab('Accounts');
+  await createSteps(page).openTab('Accounts');
   await capture('loading');
 });
 
@@ -202,7 +202,7 @@ test('a failed load', async ({ openApp, page, capture, failRequests }) => {
   await failRequests('/offline-snapshot');
   await failRequests('/accounts');
   await openApp();
-  await createAccountSteps(page).openTab('Accounts');
+  await createSteps(page).openTab('Accounts');
   await page.getByText("Couldn't load your accounts").waitFor();
   await capture('error');
 });

@@ -1,14 +1,14 @@
-import { createAccountSteps } from '../support/accounts.js';
+import { createSteps } from '../support/steps.js';
 import { test } from './support.js';
 
 async function openIssueKit(page) {
-  const { getButton, openAccount } = createAccountSteps(page);
+  const { getButton, openAccount } = createSteps(page);
   await openAccount('Ananya Rao');
   await getButton('Issue Instakit').click();
 }
 
 test('issuing a kit', async ({ agent, factories, openApp, page, capture }) => {
-  const { getButton, enterKitNumber } = createAccountSteps(page);
+  const { getButton, enterKitNumber } = createSteps(page);
   await factories.createAccount(agent, { status: 'kyc_verified' });
   const phone = await openApp();
   await openIssueKit(page);
@@ -47,7 +47,7 @@ test('no kits and a denied camera', async ({ factories, openApp, page, capture }
   await capture('empty');
 
   await phone.denyCamera();
-  await createAccountSteps(page).getButton('Open settings').waitFor();
+  await createSteps(page).getButton('Open settings').waitFor();
   await capture('camera-denied');
 });
 

@@ -1,14 +1,14 @@
-import { createAccountSteps } from '../support/accounts.js';
+import { createSteps } from '../support/steps.js';
 import { test } from './support.js';
 
 async function openKyc(page) {
-  const { getButton, openAccount } = createAccountSteps(page);
+  const { getButton, openAccount } = createSteps(page);
   await openAccount('Ananya Rao');
   await getButton('Run KYC').click();
 }
 
 test('a photo and a rejection', async ({ agent, factories, openApp, page, capture }) => {
-  const { getButton } = createAccountSteps(page);
+  const { getButton } = createSteps(page);
   await factories.createAccount(agent, { customer: { idType: 'passport', idNumber: 'K1230000' } });
   await openApp();
   await openKyc(page);
@@ -38,12 +38,12 @@ test('a denied camera', async ({ agent, factories, openApp, page, capture }) => 
   const phone = await openApp();
   await phone.denyCamera();
   await openKyc(page);
-  await createAccountSteps(page).getButton('Open settings').waitFor();
+  await createSteps(page).getButton('Open settings').waitFor();
   await capture('camera-denied');
 });
 
 test('offline, then verified', async ({ agent, factories, openApp, page, capture }) => {
-  const { getButton } = createAccountSteps(page);
+  const { getButton } = createSteps(page);
   await factories.createAccount(agent);
   const phone = await openApp();
   await openKyc(page);
@@ -58,7 +58,7 @@ test('offline, then verified', async ({ agent, factories, openApp, page, capture
 });
 
 test('a slow verification', async ({ agent, factories, openApp, page, capture }) => {
-  const { getButton } = createAccountSteps(page);
+  const { getButton } = createSteps(page);
   await factories.createAccount(agent, { customer: { idType: 'passport', idNumber: 'K1231111' } });
   await openApp();
   await openKyc(page);

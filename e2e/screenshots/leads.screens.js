@@ -1,10 +1,6 @@
-import { expect, test } from './support.js';
+import { expect, pressButton, test } from './support.js';
+import { getRelativeTime, LONG_NAME } from './values.js';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-const LONG_NAME = 'Venkata Satya Suryanarayana Subrahmanyam Chakravarthy Krishnamurthy';
-
-const getRelativeTime = (dayCount) => new Date(Date.now() + dayCount * DAY_MS);
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
 const openLeads = (page) => page.getByRole('tab', { name: 'Leads' }).click();
 
 async function openLead(page, fullName) {

@@ -1,8 +1,6 @@
-import { expect, test } from './support.js';
+import { expect, pressButton, test } from './support.js';
+import { LONG_NAME } from './values.js';
 
-const LONG_NAME = 'Venkata Satya Suryanarayana Subrahmanyam Chakravarthy Krishnamurthy';
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
 const chooseRadio = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 const getInput = (page, name) => page.getByRole('textbox', { name, exact: true });
 

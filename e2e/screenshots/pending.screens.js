@@ -1,8 +1,6 @@
 import { expect, test } from './support.js';
+import { getRelativeTime } from './values.js';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-
-const getRelativeTime = (dayCount) => new Date(Date.now() + dayCount * DAY_MS);
 const openPending = (page) => page.getByRole('tab', { name: /Pending/ }).click();
 
 async function createPendingWork(factories, agent) {

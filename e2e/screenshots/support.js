@@ -47,6 +47,11 @@ function routeApiPath({ page, server }, apiPath, handleRoute) {
   return page.route((url) => url.origin === server.url && url.pathname === apiPath, handleRoute);
 }
 
+/** Presses the last button with `name`, which is that of the top screen or sheet. */
+export function pressButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).last().click();
+}
+
 export const test = baseTest.extend({
   factories: ({ factories }, use) => use({ ...factories, ...createStaffFactories(factories) }),
 

@@ -1,4 +1,4 @@
-import { createAccountSteps } from '../support/accounts.js';
+import { createSteps } from '../support/steps.js';
 import { expect, test } from './support.js';
 
 test('unsent changes, refusals and a conflict', async ({
@@ -9,7 +9,7 @@ test('unsent changes, refusals and a conflict', async ({
   openApp,
   page,
 }) => {
-  const { getButton, getText, openTab } = createAccountSteps(page);
+  const { getButton, getText, openTab } = createSteps(page);
   const saveOnPhone = () => getButton('Save on this phone').click();
   const openLead = (name) => page.getByTestId('lead-row').filter({ hasText: name }).click();
   const editedLead = await factories.createLead(agent, {

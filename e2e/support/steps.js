@@ -1,5 +1,5 @@
-/** Returns locators and steps for the account, KYC and Instakit screens in `page`. */
-export function createAccountSteps(page) {
+/** Returns locators and steps for the app in `page`. */
+export function createSteps(page) {
   const getButton = (name) => page.getByRole('button', { name, exact: true });
   const getRow = (customerName) =>
     page.getByRole('button', { name: new RegExp(`^${customerName}`) });
@@ -9,8 +9,21 @@ export function createAccountSteps(page) {
     getButton,
     getRow,
     openTab,
+    getInput: (name) => page.getByRole('textbox', { name, exact: true }),
+    getRadio: (name) => page.getByRole('radio', { name, exact: true }),
+    getProgress: (step) => page.getByRole('progressbar', { name: `Step ${step} of 5` }),
     /** Screens below the top one stay in the page, hidden. */
     getText: (text) => page.getByText(text, { exact: true }).filter({ visible: true }),
+
+    async openLead({ fullName }) {
+      await openTab('Leads');
+      await page.getByTestId('lead-row').filter({ hasText: fullName }).click();
+    },
+
+    async openDrafts() {
+      await openTab('Accounts');
+      await openTab('Drafts');
+    },
 
     async openAccount(customerName) {
       await openTab('Accounts');
