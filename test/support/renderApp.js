@@ -5,7 +5,7 @@
  *   const lead = server.createLead();
  *   const app = await renderApp({ server });
  *   await app.navigate(ROUTES.leadDetail, { leadId: lead.id });
- *   await app.user.press(await screen.findByRole('button', { name: 'Edit' }));
+ *   await pressButton('Edit');                   // see steps.js
  *
  *   await app.waitForSnapshot();                 // the offline copy is on the phone
  *   await app.setOnline(false);                  // airplane mode

@@ -3,7 +3,13 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { ROUTES } from '../../../navigation/routes';
-import { KYC_REJECTION_REASON, renderApp, startFakeServer } from '../../support';
+import {
+  findButton,
+  KYC_REJECTION_REASON,
+  pressButton,
+  renderApp,
+  startFakeServer,
+} from '../../support';
 
 const NEXT_ACTION_PATTERN = /Continue draft|Run KYC|Edit details and retry|Issue Instakit/;
 
@@ -13,9 +19,6 @@ let app;
 beforeEach(async () => {
   server = await startFakeServer();
 });
-
-const findButton = (name) => screen.findByRole('button', { name });
-const pressButton = async (name) => app.user.press(await findButton(name));
 
 async function openDetail(params, options) {
   app = await renderApp({ server, ...options });

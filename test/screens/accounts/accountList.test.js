@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { ROUTES } from '../../../navigation/routes';
-import { renderApp, startFakeServer } from '../../support';
+import { pressButton, pressControl, renderApp, startFakeServer } from '../../support';
 
 const LAST_YEAR = new Date(Date.now() - 365 * 24 * 60 * 60 * 1000).toISOString();
 
@@ -13,7 +13,6 @@ beforeEach(async () => {
 });
 
 const showAccounts = (params) => app.navigate(ROUTES.tabs, { screen: ROUTES.accounts, params });
-const press = async (role, name) => app.user.press(await screen.findByRole(role, { name }));
 const waitUntilGone = (text) => waitFor(() => expect(screen.queryByText(text)).toBeNull());
 
 async function openAccounts({ agent } = {}) {
@@ -26,8 +25,8 @@ function createAccount(fullName, fields) {
 }
 
 async function chooseFilter(label, option) {
-  await press('button', label);
-  await press('radio', option);
+  await pressButton(label);
+  await pressControl('radio', option);
 }
 
 describe('the Opened tab', () => {
@@ -62,7 +61,7 @@ describe('the Opened tab', () => {
     createAccount('Kavya');
     await openAccounts();
 
-    await press('button', 'Open account');
+    await pressButton('Open account');
 
     expect(await screen.findByRole('radio', { name: 'Savings' })).not.toBeChecked();
   });
@@ -92,7 +91,7 @@ describe('filters', () => {
   });
 
   test('search keeps only the matching accounts', async () => {
-    await press('button', 'Search');
+    await pressButton('Search');
     await app.user.type(screen.getByRole('searchbox'), 'imr');
 
     await waitUntilGone('Kavya');
@@ -100,11 +99,11 @@ describe('filters', () => {
   });
 
   test('closing the search removes it', async () => {
-    await press('button', 'Search');
+    await pressButton('Search');
     await app.user.type(screen.getByRole('searchbox'), 'imr');
     await waitUntilGone('Kavya');
 
-    await press('button', 'Close search');
+    await pressButton('Close search');
 
     expect(await screen.findByText('Kavya')).toBeOnTheScreen();
   });
@@ -112,7 +111,7 @@ describe('filters', () => {
   test('Clear filters restores a list that has no matches', async () => {
     await chooseFilter('Status', 'KYC failed');
 
-    await press('button', 'Clear filters');
+    await pressButton('Clear filters');
 
     expect(await screen.findByText('Kavya')).toBeOnTheScreen();
   });
@@ -121,7 +120,7 @@ describe('filters', () => {
     server.createDraft({ customer: { fullName: 'Lata' } });
     await chooseFilter('Status', 'Active');
 
-    await press('tab', /^Drafts/);
+    await pressControl('tab', /^Drafts/);
 
     expect(await screen.findByText('Lata')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^Status/ })).toBeNull();
@@ -151,7 +150,7 @@ describe('a period from a dashboard tile', () => {
     await openAccounts();
     await showAccounts({ submittedIn: 'month' });
     await chooseFilter('Type', /^Current/);
-    await press('tab', /^Drafts/);
+    await pressControl('tab', /^Drafts/);
 
     await showAccounts({ submittedIn: 'month' });
 
@@ -160,7 +159,7 @@ describe('a period from a dashboard tile', () => {
 
   test("a period clears a supervisor's agent filter", async () => {
     await openAccounts({ agent: server.createAgent({ role: 'supervisor', name: 'Ravi Menon' }) });
-    await press('tab', 'Branch');
+    await pressControl('tab', 'Branch');
     await chooseFilter('Agent', 'Ravi Menon');
 
     await showAccounts({ submittedIn: 'month' });
@@ -172,9 +171,9 @@ describe('a period from a dashboard tile', () => {
     await openAccounts();
     await showAccounts({ submittedIn: 'month' });
 
-    await press('button', 'Remove filter: Created this month');
-    await press('tab', 'Profile');
-    await press('tab', 'Accounts');
+    await pressButton('Remove filter: Created this month');
+    await pressControl('tab', 'Profile');
+    await pressControl('tab', 'Accounts');
 
     expect(await screen.findByText('Imran')).toBeOnTheScreen();
   });
@@ -184,7 +183,7 @@ describe('the Drafts tab', () => {
   async function openDrafts(options) {
     server.createDraft({ currentStep: 3 });
     await openAccounts(options);
-    await press('tab', /^Drafts/);
+    await pressControl('tab', /^Drafts/);
   }
 
   test('a row shows the step that the draft has reached', async () => {
@@ -196,7 +195,7 @@ describe('the Drafts tab', () => {
   test('Continue opens the wizard at that step', async () => {
     await openDrafts();
 
-    await press('button', 'Continue: Meera Joshi');
+    await pressButton('Continue: Meera Joshi');
 
     expect(await screen.findByRole('heading', { name: 'Product Interest' })).toBeOnTheScreen();
   });
@@ -212,7 +211,7 @@ describe('the Drafts tab', () => {
   test("a colleague's draft names its owner and has no Continue", async () => {
     await openDrafts({ agent: server.createAgent({ role: 'supervisor', name: 'Ravi Menon' }) });
 
-    await press('tab', 'Branch');
+    await pressControl('tab', 'Branch');
 
     expect(await screen.findByText(/Asha Nair/)).toBeOnTheScreen();
     expect(screen.queryByText('Continue')).toBeNull();
@@ -242,7 +241,7 @@ describe('states', () => {
     await screen.findByText("Couldn't load your accounts");
 
     server.clearFaults();
-    await press('button', 'Retry');
+    await pressButton('Retry');
 
     expect(await screen.findByText('Kavya')).toBeOnTheScreen();
   });

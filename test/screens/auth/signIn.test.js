@@ -72,7 +72,7 @@ test('a one-time password has to be replaced before the app opens', async () => 
   expect(await screen.findByText('Add your first lead')).toBeOnTheScreen();
 });
 
-test('a full phone is named as the reason that sign-in failed', async () => {
+test('full storage is named as the reason that sign-in failed', async () => {
   const device = createTestDevice();
   const app = await renderApp({ server, agent: null, device });
   device.setStorageFull(true);

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { startFakeServer } from '../../support';
-import { goOffline, openLeadDetail, pressButton, pressControl } from '../leads/support';
+import { goOffline, pressButton, pressControl, startFakeServer } from '../../support';
+import { openLeadDetail } from '../leads/support';
 
 const PICKED_TIME = new Date('2090-03-05T15:30:00+05:30');
 
@@ -15,21 +15,21 @@ beforeEach(async () => {
 
 async function openAddSheet() {
   const app = await openLeadDetail(server, lead);
-  await pressButton(app, 'Add follow-up');
+  await pressButton('Add follow-up');
   return app;
 }
 
 async function openOutcomeSheet() {
   server.createFollowUp({ target: lead, note: 'Collect PAN card' });
   const app = await openLeadDetail(server, lead);
-  await pressButton(app, 'Done: Collect PAN card');
+  await pressButton('Done: Collect PAN card');
   return app;
 }
 
 test('a new follow-up is due tomorrow morning by default', async () => {
-  const app = await openAddSheet();
+  await openAddSheet();
 
-  await pressButton(app, 'Save follow-up');
+  await pressButton('Save follow-up');
 
   await screen.findByText('Reschedule');
   expect(screen.getByText('Tomorrow, 10:00 am')).toBeVisible();
@@ -38,11 +38,11 @@ test('a new follow-up is due tomorrow morning by default', async () => {
 test('rescheduling saves the time from the picker', async () => {
   const followUp = server.createFollowUp({ target: lead });
   const app = await openLeadDetail(server, lead);
-  await pressButton(app, /Reschedule/);
+  await pressButton(/Reschedule/);
 
-  await pressButton(app, /^Date and time/);
+  await pressButton(/^Date and time/);
   await app.pickDateTime(PICKED_TIME);
-  await pressButton(app, 'Save follow-up');
+  await pressButton('Save follow-up');
 
   await waitFor(() => expect(followUp.dueAt).toBe(PICKED_TIME.toISOString()));
 });
@@ -51,8 +51,8 @@ test('Keep editing returns to the sheet with what was typed', async () => {
   const app = await openAddSheet();
   await app.user.paste(screen.getByLabelText('Note'), 'Visit the shop');
 
-  await pressButton(app, 'Close');
-  await pressButton(app, 'Keep editing');
+  await pressButton('Close');
+  await pressButton('Keep editing');
 
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Visit the shop');
 });
@@ -61,7 +61,7 @@ test('a follow-up saved offline is marked as not sent', async () => {
   const app = await openAddSheet();
   await goOffline(app);
 
-  await pressButton(app, 'Save on this phone');
+  await pressButton('Save on this phone');
 
   expect(await screen.findByText('Not sent yet')).toBeVisible();
 });
@@ -76,18 +76,18 @@ test('a failed load of the follow-ups does not look like having none', async () 
 
 describe('marking a follow-up done', () => {
   test('needs an outcome', async () => {
-    const app = await openOutcomeSheet();
+    await openOutcomeSheet();
 
-    await pressButton(app, 'Mark done');
+    await pressButton('Mark done');
 
     expect(await screen.findByText('Write what happened, or choose an outcome.')).toBeOnTheScreen();
   });
 
   test('shows it with its outcome', async () => {
-    const app = await openOutcomeSheet();
+    await openOutcomeSheet();
 
-    await pressControl(app, 'radio', 'No answer');
-    await pressButton(app, 'Mark done');
+    await pressControl('radio', 'No answer');
+    await pressButton('Mark done');
 
     await screen.findByText(/^Done · Today/);
     expect(screen.getByText('No answer')).toBeVisible();
@@ -97,8 +97,8 @@ describe('marking a follow-up done', () => {
     const app = await openOutcomeSheet();
     await app.user.paste(screen.getByLabelText('Outcome'), 'Will come on Friday');
 
-    await pressControl(app, 'radio', 'Visited');
-    await pressControl(app, 'radio', 'Spoke to them');
+    await pressControl('radio', 'Visited');
+    await pressControl('radio', 'Spoke to them');
 
     expect(screen.getByLabelText('Outcome')).toHaveDisplayValue(
       'Spoke to them. Will come on Friday',
@@ -108,10 +108,10 @@ describe('marking a follow-up done', () => {
   test('can add the next one', async () => {
     const app = await openOutcomeSheet();
 
-    await pressControl(app, 'radio', 'No answer');
-    await pressControl(app, 'checkbox', 'Add another follow-up');
+    await pressControl('radio', 'No answer');
+    await pressControl('checkbox', 'Add another follow-up');
     await app.user.paste(screen.getByLabelText('Note'), 'Try again');
-    await pressButton(app, 'Mark done');
+    await pressButton('Mark done');
 
     expect(await screen.findByRole('button', { name: 'Done: Try again' })).toBeVisible();
   });
@@ -120,13 +120,13 @@ describe('marking a follow-up done', () => {
     const app = await openOutcomeSheet();
     await app.user.paste(screen.getByLabelText('Outcome'), 'Collected the card');
     await goOffline(app);
-    await pressButton(app, 'Save on this phone');
+    await pressButton('Save on this phone');
     await screen.findByText('Not sent yet');
     server.failRequests('PATCH /follow-ups/{id}', { code: 'version_conflict' });
     await app.setOnline(true);
     await screen.findByText('Needs attention');
 
-    await pressButton(app, 'Done: Collect PAN card');
+    await pressButton('Done: Collect PAN card');
 
     expect(screen.getByLabelText('Outcome')).toHaveDisplayValue('Collected the card');
   });

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 
 import { ROUTES } from '../../../navigation/routes';
-import { renderApp, startFakeServer } from '../../support';
+import { findButton, pressButton, renderApp, startFakeServer } from '../../support';
 
 const ISSUE_ROUTE = 'POST /instakits/{id}/issue';
 const KIT_NUMBER = 'IK-2041-0187';
@@ -19,8 +19,6 @@ beforeEach(async () => {
   kit = server.createKit({ kitNumber: KIT_NUMBER });
 });
 
-const findButton = (name) => screen.findByRole('button', { name, busy: false });
-const pressButton = async (name) => app.user.press(await findButton(name));
 const findKitField = () => screen.findByLabelText(/enter the kit number/i);
 
 async function openIssueKit({ camera, accountId = account.id } = {}) {
@@ -177,13 +175,20 @@ describe('issuing', () => {
     expect(server.getRequests(ISSUE_ROUTE)).toEqual([]);
   });
 
-  test('a success is shown and felt', async () => {
-    const notify = jest.spyOn(Haptics, 'notificationAsync');
+  test('a success is shown', async () => {
     await openIssueKit();
 
     await issueKit();
 
     expect(await screen.findByText(SUCCESS_TITLE)).toBeOnTheScreen();
+  });
+
+  test('a success gives haptic feedback', async () => {
+    const notify = jest.spyOn(Haptics, 'notificationAsync');
+    await openIssueKit();
+
+    await issueKit();
+
     await waitFor(() => expect(notify).toHaveBeenCalledWith('success'));
   });
 

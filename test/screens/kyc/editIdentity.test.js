@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { ROUTES } from '../../../navigation/routes';
-import { KYC_REJECTION_REASON } from '../../support';
-import { findButton, openAccountScreen } from './support';
+import { findButton, KYC_REJECTION_REASON, pressButton, replaceText } from '../../support';
+import { openAccountScreen } from './support';
 
 const UPDATE_ROUTE = 'PATCH /accounts/{id}';
 
@@ -18,7 +18,7 @@ test('the form shows the stored details and the reason for the rejection', async
 });
 
 test('saved details lead to Verify', async () => {
-  const { account, pressButton, replaceText } = await openEditor();
+  const { account } = await openEditor();
   await replaceText('Full name', 'Meera A. Joshi');
 
   await pressButton('Save details');
@@ -31,7 +31,7 @@ test('saved details lead to Verify', async () => {
 });
 
 test('an invalid value is not sent', async () => {
-  const { server, pressButton, replaceText } = await openEditor();
+  const { server } = await openEditor();
   await replaceText('Mobile', '900001234');
 
   await pressButton('Save details');
@@ -41,7 +41,7 @@ test('an invalid value is not sent', async () => {
 });
 
 test('a failed save keeps the form', async () => {
-  const { server, pressButton, replaceText } = await openEditor();
+  const { server } = await openEditor();
   server.failRequests(UPDATE_ROUTE);
   await replaceText('Full name', 'Meera A. Joshi');
 
@@ -53,7 +53,7 @@ test('a failed save keeps the form', async () => {
 
 test('an offline correction is sent before the KYC request that follows it', async () => {
   const customer = { idNumber: '234123410000' };
-  const { app, account, pressButton, replaceText } = await openEditor({ customer });
+  const { app, account } = await openEditor({ customer });
   await app.setOnline(false);
   await replaceText('ID number', '234123412346');
   await pressButton('Save on this phone');
@@ -66,7 +66,7 @@ test('an offline correction is sent before the KYC request that follows it', asy
 });
 
 test('a KYC result that arrives after the form opened is not a conflict', async () => {
-  const { server, account, pressButton } = await openEditor({ status: 'pending_verification' });
+  const { server, account } = await openEditor({ status: 'pending_verification' });
   await screen.findByText(/Details cannot be edited/);
   server.finishKyc(account.id, 'rejected');
 
@@ -76,7 +76,7 @@ test('a KYC result that arrives after the form opened is not a conflict', async 
 });
 
 test('details that another phone changed are not overwritten', async () => {
-  const { server, account, pressButton, replaceText } = await openEditor();
+  const { server, account } = await openEditor();
   await replaceText('Full name', 'Meera A. Joshi');
   const customer = { ...account.customer, fullName: 'Mira Joshi' };
   server.store.update('accounts', account.id, { customer, kycReason: 'Second rejection' });
@@ -89,7 +89,7 @@ test('details that another phone changed are not overwritten', async () => {
 });
 
 test('closing a changed form asks first', async () => {
-  const { pressButton, replaceText } = await openEditor();
+  await openEditor();
   await replaceText('Full name', 'Meera A. Joshi');
 
   await pressButton('Close');

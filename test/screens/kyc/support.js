@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { ROUTES } from '../../../navigation/routes';
-import { renderApp, startFakeServer } from '../../support';
+import { pressButton, renderApp, startFakeServer } from '../../support';
 
 export const KYC_ROUTE = 'POST /accounts/{id}/kyc';
-
-export const findButton = (name) => screen.findByRole('button', { name });
+export const REJECTED_CUSTOMER = { idNumber: '234123410000' };
 
 /**
  * Opens `routeName` for a new account, above its Account detail.
@@ -19,13 +18,13 @@ export async function openAccountScreen(routeName, { camera, ...accountFields } 
   await app.navigate(ROUTES.accountDetail, { accountId: account.id });
   await app.navigate(routeName, { accountId: account.id });
 
-  async function pressButton(name) {
-    await app.user.press(await screen.findByRole('button', { name, busy: false }));
-  }
+  return { server, account, app };
+}
 
-  async function replaceText(label, text) {
-    await app.user.paste(await screen.findByLabelText(label), text);
-  }
+export const openKyc = (options) => openAccountScreen(ROUTES.kyc, options);
 
-  return { server, account, app, pressButton, replaceText };
+export async function takePhoto() {
+  await pressButton('Take photo');
+  await pressButton('Capture');
+  await screen.findByLabelText('The captured ID');
 }

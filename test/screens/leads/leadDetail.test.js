@@ -2,8 +2,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 
 import { ROUTES } from '../../../navigation/routes';
-import { renderApp, startFakeServer } from '../../support';
-import { goOffline, openLeadDetail, pressButton, pressControl } from './support';
+import { goOffline, pressButton, pressControl, renderApp, startFakeServer } from '../../support';
+import { openLeadDetail } from './support';
 
 let server;
 
@@ -22,18 +22,18 @@ test.each([
   ['WhatsApp', 'whatsapp://send?phone=919000012345'],
 ])("%s opens the phone's own app", async (label, expectedUrl) => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
-  const app = await openLeadDetail(server, server.createLead({ mobile: '9000012345' }));
+  await openLeadDetail(server, server.createLead({ mobile: '9000012345' }));
 
-  await pressButton(app, label);
+  await pressButton(label);
 
   expect(openUrl).toHaveBeenLastCalledWith(expectedUrl);
 });
 
 test('a call that does not start is an error except on iOS, where the agent cancelled', async () => {
   jest.spyOn(Linking, 'openURL').mockRejectedValueOnce(new Error('Unable to open URL'));
-  const app = await openLeadDetail(server, server.createLead());
+  await openLeadDetail(server, server.createLead());
 
-  await pressButton(app, 'Call');
+  await pressButton('Call');
 
   const expectedToastCount = Platform.select({ ios: 0, android: 1 });
   expect(screen.queryAllByText('This phone cannot make calls.')).toHaveLength(expectedToastCount);
@@ -65,8 +65,8 @@ test('a lead that is gone says so', async () => {
 describe('Change status', () => {
   async function chooseStatus(lead, label) {
     const app = await openLeadDetail(server, lead);
-    await pressButton(app, 'Change status');
-    await pressControl(app, 'radio', label);
+    await pressButton('Change status');
+    await pressControl('radio', label);
     return app;
   }
 
@@ -74,7 +74,7 @@ describe('Change status', () => {
     const app = await chooseStatus(server.createLead(), 'Interested');
 
     await app.user.paste(screen.getByLabelText('Note'), 'Wants a salary account');
-    await pressButton(app, 'Save status');
+    await pressButton('Save status');
 
     await waitFor(() =>
       expect(screen.getAllByTestId('status-event')[0]).toHaveTextContent(
@@ -84,17 +84,17 @@ describe('Change status', () => {
   });
 
   test('needs a reason for Lost', async () => {
-    const app = await chooseStatus(server.createLead(), 'Lost');
+    await chooseStatus(server.createLead(), 'Lost');
 
-    await pressButton(app, 'Save status');
+    await pressButton('Save status');
 
     expect(await screen.findByText('Write a reason, or choose one.')).toBeOnTheScreen();
   });
 
   test('reopens a lost lead to Contacted with the chosen reason', async () => {
-    const app = await chooseStatus(server.createLead({ status: 'lost' }), 'They called back');
+    await chooseStatus(server.createLead({ status: 'lost' }), 'They called back');
 
-    await pressButton(app, 'Reopen lead');
+    await pressButton('Reopen lead');
 
     await waitFor(() =>
       expect(server.store.statusEvents.at(-1)).toMatchObject({
@@ -108,13 +108,13 @@ describe('Change status', () => {
     const app = await chooseStatus(server.createLead(), 'Contacted');
     await app.user.paste(screen.getByLabelText('Note'), 'Met at the market');
     await goOffline(app);
-    await pressButton(app, 'Save on this phone');
+    await pressButton('Save on this phone');
     await screen.findByText('Not sent yet');
     server.failRequests('POST /leads/{id}/status-events', { code: 'status_transition_invalid' });
     await app.setOnline(true);
     await screen.findByText('Needs attention');
 
-    await pressButton(app, 'Change status');
+    await pressButton('Change status');
 
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Met at the market');
   });
@@ -123,8 +123,8 @@ describe('Change status', () => {
 describe('Delete', () => {
   async function openDeleteSheet(lead) {
     const app = await openLeadDetail(server, lead);
-    await pressButton(app, 'More actions');
-    await pressButton(app, /Delete$/);
+    await pressButton('More actions');
+    await pressButton(/Delete$/);
     return app;
   }
 
@@ -138,9 +138,9 @@ describe('Delete', () => {
   });
 
   test('removes the lead and leaves its screen', async () => {
-    const app = await openDeleteSheet(server.createLead());
+    await openDeleteSheet(server.createLead());
 
-    await pressButton(app, 'Delete');
+    await pressButton('Delete');
 
     await waitFor(() => expect(screen.queryByText('Status history')).toBeNull());
     expect(server.store.leads).toEqual([]);
@@ -157,7 +157,7 @@ describe('Delete', () => {
     const app = await openDeleteSheet(server.createLead());
     await goOffline(app);
 
-    await pressButton(app, 'Delete');
+    await pressButton('Delete');
 
     expect(await screen.findAllByText(/This needs a connection/)).not.toEqual([]);
     expect(server.getRequests('DELETE /leads/{id}')).toEqual([]);
@@ -181,29 +181,29 @@ describe('Convert to account', () => {
   test('resumes the draft at its step', async () => {
     const lead = server.createLead();
     server.createDraft({ leadId: lead.id, currentStep: 3 });
-    const app = await openLeadDetail(server, lead);
+    await openLeadDetail(server, lead);
 
-    await pressButton(app, 'Convert to account');
+    await pressButton('Convert to account');
 
     expect(await screen.findByText(/Step 3 of 5/)).toBeVisible();
   });
 
   test('reopens a lost lead before the wizard', async () => {
     const lead = server.createLead({ status: 'lost' });
-    const app = await openLeadDetail(server, lead);
+    await openLeadDetail(server, lead);
 
-    await pressButton(app, 'Convert to account');
-    await pressControl(app, 'radio', 'Interested again');
-    await pressButton(app, 'Reopen and convert');
+    await pressButton('Convert to account');
+    await pressControl('radio', 'Interested again');
+    await pressButton('Reopen and convert');
 
     await screen.findByText(/Step 1 of 5/);
     expect(lead.status).toBe('contacted');
   });
 
-  test('gives way to the existing account once the lead is converted', async () => {
-    const app = await openLeadDetail(server, createConvertedLead());
+  test('is replaced by View account once the lead is converted', async () => {
+    await openLeadDetail(server, createConvertedLead());
 
-    await pressButton(app, 'View account');
+    await pressButton('View account');
 
     expect(await screen.findByRole('button', { name: 'Run KYC' })).toBeVisible();
   });

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { ROUTES } from '../../../navigation/routes';
-import { renderApp, startFakeServer } from '../../support';
-import { goOffline, openLeadDetail, pressButton, pressControl } from './support';
+import { goOffline, pressButton, pressControl, renderApp, startFakeServer } from '../../support';
+import { openLeadDetail } from './support';
 
 let server;
 
@@ -20,14 +20,14 @@ async function fillNewLead({ mobile = '9845014821' } = {}) {
 
 async function openEditForm(lead) {
   const app = await openLeadDetail(server, lead);
-  await pressButton(app, 'Edit');
+  await pressButton('Edit');
   return app;
 }
 
 test('a name and a mobile are saved with the defaults, and lead to Lead detail', async () => {
-  const app = await fillNewLead({ mobile: '+91 98450-14821' });
+  await fillNewLead({ mobile: '+91 98450-14821' });
 
-  await pressButton(app, 'Save lead');
+  await pressButton('Save lead');
 
   await screen.findByText('Status history');
   expect(server.store.leads).toMatchObject([
@@ -36,20 +36,20 @@ test('a name and a mobile are saved with the defaults, and lead to Lead detail',
 });
 
 test('a 9-digit mobile shows a field error and sends nothing', async () => {
-  const app = await fillNewLead({ mobile: '984501482' });
+  await fillNewLead({ mobile: '984501482' });
 
-  await pressButton(app, 'Save lead');
+  await pressButton('Save lead');
 
   expect(await screen.findByText('Enter all 10 digits. This has 9.')).toBeVisible();
   expect(server.getRequests('POST /leads')).toEqual([]);
 });
 
 test('an edit shows on Lead detail', async () => {
-  const app = await openEditForm(server.createLead());
+  await openEditForm(server.createLead());
 
-  await pressControl(app, 'radio', 'High');
-  await pressControl(app, 'radio', 'Referral');
-  await pressButton(app, 'Save lead');
+  await pressControl('radio', 'High');
+  await pressControl('radio', 'Referral');
+  await pressButton('Save lead');
 
   expect(await screen.findByText('High priority · Referral')).toBeVisible();
 });
@@ -66,18 +66,18 @@ test('a withdrawn product is offered only if the lead already has it', async () 
 });
 
 test('closing a changed form asks first', async () => {
-  const app = await fillNewLead();
+  await fillNewLead();
 
-  await pressButton(app, 'Close');
+  await pressButton('Close');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
 test('a failed save keeps the form and offers to save on the phone', async () => {
   server.failRequests('POST /leads');
-  const app = await fillNewLead();
+  await fillNewLead();
 
-  await pressButton(app, 'Save lead');
+  await pressButton('Save lead');
 
   expect(await screen.findByRole('button', { name: 'Save on this phone' })).toBeVisible();
   expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Ananya Rao');
@@ -86,7 +86,7 @@ test('a failed save keeps the form and offers to save on the phone', async () =>
 test('a lead saved offline is sent after reconnecting', async () => {
   const app = await fillNewLead();
   await goOffline(app);
-  await pressButton(app, 'Save on this phone');
+  await pressButton('Save on this phone');
   await screen.findByText('Not sent yet');
 
   await app.setOnline(true);
@@ -96,11 +96,11 @@ test('a lead saved offline is sent after reconnecting', async () => {
 
 test("an edit does not overwrite another phone's change", async () => {
   const lead = server.createLead();
-  const app = await openEditForm(lead);
-  await pressControl(app, 'radio', 'High');
+  await openEditForm(lead);
+  await pressControl('radio', 'High');
   server.store.update('leads', lead.id, { priority: 'low' });
 
-  await pressButton(app, 'Save lead');
+  await pressButton('Save lead');
 
   await screen.findByText('Not sent');
   expect(lead.priority).toBe('low');
@@ -109,9 +109,9 @@ test("an edit does not overwrite another phone's change", async () => {
 describe('a duplicate mobile', () => {
   test("links to the agent's own lead", async () => {
     server.createLead({ fullName: 'Meera Joshi', mobile: '9000012345' });
-    const app = await fillNewLead({ mobile: '90000 12345' });
+    await fillNewLead({ mobile: '90000 12345' });
 
-    await pressButton(app, 'Meera Joshi (lead)');
+    await pressButton('Meera Joshi (lead)');
 
     expect(await screen.findByRole('heading', { name: 'Meera Joshi' })).toBeVisible();
   });
@@ -127,10 +127,10 @@ describe('a duplicate mobile', () => {
 
   test('does not block the save', async () => {
     server.createLead({ mobile: '9000012345' });
-    const app = await fillNewLead({ mobile: '9000012345' });
+    await fillNewLead({ mobile: '9000012345' });
     await screen.findByText(/You already have this number/);
 
-    await pressButton(app, 'Save lead');
+    await pressButton('Save lead');
 
     await waitFor(() => expect(server.store.leads).toHaveLength(2));
   });

@@ -1,8 +1,8 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 
 import { ROUTES } from '../../../navigation/routes';
-import { startFakeServer } from '../../support';
-import { goOffline, openLeads, pressButton, pressControl } from './support';
+import { goOffline, pressButton, pressControl, startFakeServer } from '../../support';
+import { openLeads } from './support';
 
 let server;
 
@@ -53,31 +53,31 @@ test('the priority and status chips combine', async () => {
   server.createLead({ fullName: 'Both', priority: 'high', status: 'contacted' });
   server.createLead({ fullName: 'Priority only', priority: 'high' });
   server.createLead({ fullName: 'Status only', status: 'contacted' });
-  const app = await openLeads(server);
+  await openLeads(server);
 
-  await pressControl(app, 'radio', 'High');
-  await pressControl(app, 'radio', 'Contacted');
+  await pressControl('radio', 'High');
+  await pressControl('radio', 'Contacted');
 
   await expectRows(['Both']);
 });
 
 test('All clears both the priority and the status', async () => {
   server.createLead({ fullName: 'Kavya' });
-  const app = await openLeads(server);
-  await pressControl(app, 'radio', 'High');
-  await pressControl(app, 'radio', 'Lost');
+  await openLeads(server);
+  await pressControl('radio', 'High');
+  await pressControl('radio', 'Lost');
 
-  await pressControl(app, 'radio', 'All');
+  await pressControl('radio', 'All');
 
   await expectRows(['Kavya']);
 });
 
 test('Clear filters restores the list after no matches', async () => {
   server.createLead({ fullName: 'Kavya' });
-  const app = await openLeads(server);
-  await pressControl(app, 'radio', 'Lost');
+  await openLeads(server);
+  await pressControl('radio', 'Lost');
 
-  await pressButton(app, 'Clear filters');
+  await pressButton('Clear filters');
 
   await expectRows(['Kavya']);
 });
@@ -93,7 +93,7 @@ describe('convertedIn', () => {
 
   test('replaces every other filter', async () => {
     const app = await openLeads(server);
-    await pressControl(app, 'radio', 'High');
+    await pressControl('radio', 'High');
     await app.user.type(screen.getByLabelText('Search name or mobile'), 'Kav', {
       submitEditing: true,
     });
@@ -107,7 +107,7 @@ describe('convertedIn', () => {
     const app = await openLeads(server);
     await showConverted(app);
 
-    await pressButton(app, 'Remove filter: Converted this week');
+    await pressButton('Remove filter: Converted this week');
 
     await expectRows(['Kavya', 'Anil']);
   });
@@ -116,9 +116,9 @@ describe('convertedIn', () => {
 test("the Branch scope names each lead's owner", async () => {
   server.createLead();
   const supervisor = server.createAgent({ name: 'Rohan Desai', role: 'supervisor' });
-  const app = await openLeads(server, { agent: supervisor });
+  await openLeads(server, { agent: supervisor });
 
-  await pressControl(app, 'tab', 'Branch');
+  await pressControl('tab', 'Branch');
 
   expect(await screen.findByTestId('lead-row')).toHaveTextContent(/Asha Nair/);
 });
@@ -140,11 +140,11 @@ test('Retry loads the list after a failure', async () => {
   server.createLead({ fullName: 'Kavya' });
   server.failRequests('GET /offline-snapshot');
   const stopFailing = server.failRequests('GET /leads');
-  const app = await openLeads(server);
+  await openLeads(server);
   await screen.findByText("Couldn't load your leads");
   stopFailing();
 
-  await pressButton(app, 'Retry');
+  await pressButton('Retry');
 
   await expectRows(['Kavya']);
 });
@@ -155,7 +155,7 @@ test('stored leads can be filtered offline', async () => {
   const app = await openLeads(server);
   await goOffline(app);
 
-  await pressControl(app, 'radio', 'Low');
+  await pressControl('radio', 'Low');
 
   await expectRows(['Anil']);
 });

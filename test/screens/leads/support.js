@@ -15,16 +15,3 @@ export async function openLeadDetail(server, lead, options) {
   await screen.findByText('Status history');
   return app;
 }
-
-export async function pressControl(app, role, name) {
-  await app.user.press(await screen.findByRole(role, { name }));
-}
-
-export function pressButton(app, name) {
-  return pressControl(app, 'button', name);
-}
-
-export async function goOffline(app) {
-  await app.waitForSnapshot();
-  await app.setOnline(false);
-}

@@ -7,6 +7,7 @@ export const findStep = (title) => screen.findByRole('heading', { name: title })
 export const getInput = (label) => screen.getByLabelText(label);
 export const enterText = (label, text) => fireEvent.changeText(getInput(label), text);
 
+/** Presses without the delay of `userEvent`, during which a scheduled autosave could run. */
 export async function pressControl(role, name) {
   fireEvent.press(await screen.findByRole(role, { name }));
 }

@@ -1,8 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { ROUTES } from '../../../navigation/routes';
-import { renderApp, startFakeServer } from '../../support';
-import { goOffline, pressButton, pressControl } from '../leads/support';
+import { goOffline, pressButton, pressControl, renderApp, startFakeServer } from '../../support';
 
 const PAST_TIME = '2020-03-05T05:00:00.000Z';
 const FUTURE_TIME = '2090-03-05T05:00:00.000Z';
@@ -56,9 +55,9 @@ test('the header counts what is overdue or due today', async () => {
 
 test('a segment lists the items that it counts', async () => {
   createItemInEachSection();
-  const app = await openPending();
+  await openPending();
 
-  await pressControl(app, 'tab', 'Accounts · 1');
+  await pressControl('tab', 'Accounts · 1');
 
   expect(await screen.findByTestId('pending-row')).toHaveTextContent(/Farhan/);
 });
@@ -76,20 +75,20 @@ test.each([
   ['kyc_verified', 'Issue kit', 'Issue Instakit'],
 ])('an account in %s offers %s, which opens %s', async (status, action, screenTitle) => {
   server.createAccount({ status });
-  const app = await openPending();
+  await openPending();
 
-  await pressButton(app, `${action}: Meera Joshi`);
+  await pressButton(`${action}: Meera Joshi`);
 
   expect(await screen.findByRole('heading', { name: screenTitle })).toBeVisible();
 });
 
 test('Done removes the follow-up from the list', async () => {
   createLeadFollowUp('Harpreet', PAST_TIME);
-  const app = await openPending();
+  await openPending();
 
-  await pressButton(app, 'Done: Harpreet');
-  await pressControl(app, 'radio', 'Visited');
-  await pressButton(app, 'Mark done');
+  await pressButton('Done: Harpreet');
+  await pressControl('radio', 'Visited');
+  await pressButton('Mark done');
 
   expect(await screen.findByText('All caught up')).toBeVisible();
 });
@@ -115,9 +114,9 @@ test("a draft's follow-up opens the draft", async () => {
 test("a colleague's item names its owner and has no action", async () => {
   server.createAccount();
   const supervisor = server.createAgent({ name: 'Rohan Desai', role: 'supervisor' });
-  const app = await openPending({ agent: supervisor });
+  await openPending({ agent: supervisor });
 
-  await pressControl(app, 'tab', 'Branch');
+  await pressControl('tab', 'Branch');
 
   expect(await screen.findByTestId('pending-row')).toHaveTextContent(/Asha Nair/);
   expect(screen.queryByText('Run KYC')).toBeNull();
@@ -155,7 +154,7 @@ test('Issue kit after a late KYC result never shows the status in the offline co
   server.finishKyc(account.id, 'verified');
   const releaseRequests = server.holdRequests('GET /accounts/{id}');
 
-  await pressButton(app, /^Issue kit/);
+  await pressButton(/^Issue kit/);
 
   await screen.findByRole('heading', { name: 'Issue Instakit' });
   expect(screen.queryByText(/^KYC is not verified yet/)).toBeNull();

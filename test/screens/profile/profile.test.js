@@ -1,15 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { APP_VERSION, renderApp, startFakeServer } from '../../support';
+import { APP_VERSION, pressButton, renderApp, startFakeServer } from '../../support';
 
 const NEW_PASSWORD = 'three plain words';
 
 let server;
 let app;
-
-async function pressButton(name) {
-  await app.user.press(await screen.findByRole('button', { name }));
-}
 
 async function submitPasswords({ current = server.agent.password, repeated = NEW_PASSWORD } = {}) {
   await pressButton(/Change password/);
