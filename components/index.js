@@ -11,7 +11,7 @@ export { ConfirmSheet } from './ConfirmSheet';
 export { DetailRow } from './DetailRow';
 export { ErrorBoundary } from './ErrorBoundary';
 export { FilterChip } from './FilterChip';
-export { FLOATING_BUTTON_CLEARANCE, FloatingButton } from './FloatingButton';
+export { FloatingButton } from './FloatingButton';
 export { playErrorHaptic, playSuccessHaptic, playSelectionHaptic } from './haptics';
 export { HeaderActions } from './HeaderActions';
 export { Icon } from './Icon';

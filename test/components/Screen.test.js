@@ -13,7 +13,7 @@ test('a body with a scrolling header bounces, which pull to refresh needs on iOS
   expect(getScrollViewProps().bounces).not.toBe(false);
 });
 
-describe('the room that the body keeps above the keyboard', () => {
+describe('the offset that the body keeps above the keyboard', () => {
   function Form({ hasActionBar }) {
     return (
       <Screen>

@@ -158,7 +158,7 @@ describe('versions', () => {
     expect(lead.notes).toBe('Theirs');
   });
 
-  test('a background refresh does not lend its version to an open form', async () => {
+  test('a background refresh does not change the base version of an open form', async () => {
     const openedLead = { ...server.createLead() };
     const phone = await startPhone({ server });
     server.store.update('leads', openedLead.id, { notes: 'Theirs' });

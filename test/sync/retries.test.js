@@ -72,7 +72,7 @@ describe('the sender', () => {
     expect(delaysMs).toEqual([1000, 2000, 4000, 8000, 16_000, 30_000, 30_000]);
   });
 
-  test('never gives up', async () => {
+  test('retries without a limit', async () => {
     const createLead = rejectWith({ code: 'internal_error', status: 500 });
     const { queue, command } = await startSender(createLead);
     for (let index = 0; index < 100; index += 1) await jest.advanceTimersToNextTimerAsync();

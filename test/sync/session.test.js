@@ -142,7 +142,7 @@ describe('a 401', () => {
   });
 });
 
-test('an unreadable session costs a sign-in, and no unsent work', async () => {
+test('an unreadable session requires a sign-in and keeps the unsent work', async () => {
   const phone = await startPhone({ server, isOnline: false });
   await phone.enqueue(saveDraft(createNewRecord()));
   phone.device.storage.secureStore.set('swagat.session', '{');
