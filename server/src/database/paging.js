@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createValidationError } from '../errors.js';
+import { JsonText } from '../json-text.js';
 import { empty, join, joinConditions, queryRow, raw, sql } from './sql.js';
 
 // PostgreSQL refuses the year 0 and a long fraction of a second.
@@ -59,7 +60,8 @@ export function createPage(rows, limit, getKey) {
 }
 
 /**
- * Returns one keyset page, `{ items, nextCursor }`, with `totalCount` when there is no `cursor`.
+ * Returns one keyset page as JsonText: `{ items, nextCursor }`, with `totalCount` when there is no
+ * `cursor`.
  * @param options.select A `SELECT ... FROM table [JOIN ...]` template.
  * @param options.conditions Templates that refer only to `table`. Falsy ones are skipped.
  * @param options.isSelective True when `conditions` may reject most rows in scope, and the page's
@@ -69,16 +71,23 @@ export function createPage(rows, limit, getKey) {
 export async function queryPage(database, options) {
   const { table, conditions, order, limit, cursor } = options;
   const selectTotalCount = sql`
-    CASE WHEN count(*) > ${limit}
+    CASE WHEN row_count > ${limit}
       THEN (SELECT count(*) FROM ${raw(table)} WHERE ${joinConditions(conditions)})
-      ELSE count(*) END::int AS "totalCount",`;
-  // pg parses one JSON value several times faster than the fields of separate rows.
-  const { rows, totalCount } = await queryRow(
+      ELSE row_count END::int AS "totalCount",`;
+  const { itemsJson, lastItem, totalCount } = await queryRow(
     database,
-    sql`SELECT ${cursor ? empty : selectTotalCount} coalesce(json_agg(page), '[]') AS rows
-        FROM (${selectRowsAfterCursor(options)}) AS page`,
+    sql`SELECT ${cursor ? empty : selectTotalCount}
+          coalesce(array_to_json(rows[1:${limit}]), '[]')::text AS "itemsJson",
+          CASE WHEN row_count > ${limit} THEN rows[${limit}] END AS "lastItem"
+        FROM (
+          SELECT array_agg(to_json(page)) AS rows, count(*) AS row_count
+          FROM (${selectRowsAfterCursor(options)}) AS page
+        ) AS fetched`,
   );
-  return { ...createPage(rows, limit, order.getKey), totalCount };
+  const nextCursor = lastItem && encodeCursor(order.getKey(lastItem));
+  // Parsing the items only to serialize them again would add a fifth to a request's CPU time.
+  const otherMembersJson = JSON.stringify({ nextCursor, totalCount }).slice(1, -1);
+  return new JsonText(`{"items":${itemsJson},${otherMembersJson}}`);
 }
 
 /** Wraps a complete list in the shape of a page. */

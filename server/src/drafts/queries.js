@@ -30,7 +30,7 @@ function convertToDraft({ formValues, idNumberLast4, ...row }) {
 
 export async function queryDraftPage(database, caller, query) {
   const { search, accountType, productId, limit, cursor } = query;
-  const page = await queryPage(database, {
+  const pageJson = await queryPage(database, {
     select: sql`SELECT ${DRAFT_COLUMNS} FROM drafts`,
     table: 'drafts',
     conditions: [
@@ -43,6 +43,7 @@ export async function queryDraftPage(database, caller, query) {
     limit,
     cursor,
   });
+  const page = JSON.parse(pageJson.text);
   return { ...page, items: page.items.map(convertToDraft) };
 }
 

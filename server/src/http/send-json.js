@@ -1,4 +1,5 @@
 import { constants, gzipSync } from 'node:zlib';
+import { JsonText } from '../json-text.js';
 
 /** A shorter body fits in one packet uncompressed. */
 const MIN_COMPRESSED_LENGTH = 1024;
@@ -8,7 +9,7 @@ const MIN_COMPRESSED_LENGTH = 1024;
  * of the main thread's time than handing the text to a zlib stream does.
  */
 export function sendJson(request, response, body) {
-  const text = JSON.stringify(body) ?? '';
+  const text = body instanceof JsonText ? body.text : (JSON.stringify(body) ?? '');
   response.type('application/json; charset=utf-8').vary('Accept-Encoding');
   if (text.length < MIN_COMPRESSED_LENGTH || !request.acceptsEncodings('gzip')) {
     response.send(text);
