@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createValidationError } from '../errors.js';
 import { JsonText } from '../json-text.js';
-import { empty, join, joinConditions, queryRow, raw, sql } from './sql.js';
+import { join, joinConditions, queryRow, raw, sql } from './sql.js';
 
 // PostgreSQL refuses the year 0 and a long fraction of a second.
 const timestampKeySchema = z.iso
@@ -53,41 +53,47 @@ export function selectRowsAfterCursor(options) {
   return sql`${select} WHERE ${raw(table)}.id = ANY (${pageIds}) ${orderBy}`;
 }
 
-/** Returns `{ items, nextCursor }` for the first `limit` of the sorted `rows`. */
-export function createPage(rows, limit, getKey) {
-  const items = rows.slice(0, limit);
-  return { items, nextCursor: rows.length > limit ? encodeCursor(getKey(items.at(-1))) : null };
+/**
+ * Returns the first `limit` of the sorted `selectRows` as the JsonText of `{ items, nextCursor }`.
+ * @param options.summary An optional SQL expression, which may use `row_count`: a JSON object of
+ *   further members.
+ */
+export async function queryPageJson(database, { selectRows, summary, limit, getKey }) {
+  const page = await queryRow(
+    database,
+    sql`SELECT ${summary ?? sql`NULL`} AS summary,
+          coalesce(array_to_json(rows[1:${limit}]), '[]')::text AS "itemsJson",
+          CASE WHEN row_count > ${limit} THEN rows[${limit}] END AS "lastItem"
+        FROM (
+          SELECT array_agg(to_json(page)) AS rows, count(*) AS row_count FROM (${selectRows}) AS page
+        ) AS fetched`,
+  );
+  const nextCursor = page.lastItem && encodeCursor(getKey(page.lastItem));
+  // Parsing the items only to serialize them again would add a fifth to a request's CPU time.
+  const otherMembersJson = JSON.stringify({ nextCursor, ...page.summary }).slice(1, -1);
+  return new JsonText(`{"items":${page.itemsJson},${otherMembersJson}}`);
 }
 
 /**
- * Returns one keyset page as JsonText: `{ items, nextCursor }`, with `totalCount` when there is no
- * `cursor`.
+ * Returns one keyset page of a table as JsonText, with `totalCount` when there is no `cursor`.
  * @param options.select A `SELECT ... FROM table [JOIN ...]` template.
  * @param options.conditions Templates that refer only to `table`. Falsy ones are skipped.
  * @param options.isSelective True when `conditions` may reject most rows in scope, and the page's
  *   index includes their columns.
  * @param options.order `{ columns, direction, keySchema, getKey }`, as from `createTimeOrder`.
  */
-export async function queryPage(database, options) {
+export function queryPage(database, options) {
   const { table, conditions, order, limit, cursor } = options;
-  const selectTotalCount = sql`
+  const summary = sql`json_build_object('totalCount',
     CASE WHEN row_count > ${limit}
       THEN (SELECT count(*) FROM ${raw(table)} WHERE ${joinConditions(conditions)})
-      ELSE row_count END::int AS "totalCount",`;
-  const { itemsJson, lastItem, totalCount } = await queryRow(
-    database,
-    sql`SELECT ${cursor ? empty : selectTotalCount}
-          coalesce(array_to_json(rows[1:${limit}]), '[]')::text AS "itemsJson",
-          CASE WHEN row_count > ${limit} THEN rows[${limit}] END AS "lastItem"
-        FROM (
-          SELECT array_agg(to_json(page)) AS rows, count(*) AS row_count
-          FROM (${selectRowsAfterCursor(options)}) AS page
-        ) AS fetched`,
-  );
-  const nextCursor = lastItem && encodeCursor(order.getKey(lastItem));
-  // Parsing the items only to serialize them again would add a fifth to a request's CPU time.
-  const otherMembersJson = JSON.stringify({ nextCursor, totalCount }).slice(1, -1);
-  return new JsonText(`{"items":${itemsJson},${otherMembersJson}}`);
+      ELSE row_count END)`;
+  return queryPageJson(database, {
+    selectRows: selectRowsAfterCursor(options),
+    summary: cursor ? undefined : summary,
+    limit,
+    getKey: order.getKey,
+  });
 }
 
 /** Wraps a complete list in the shape of a page. */
